@@ -1,0 +1,109 @@
+import type { Choreography, ChoreographyContext, Movement } from '../choreography';
+import { markElement, type Phase } from '../model/phase';
+import { FORWARD_PUSH } from './entries';
+import { LOW_JUMP_SCALE, RUSHED_ENTRY_SCALE } from './jump-style';
+import { chainLeg, getFreeLeg, SUPPORT_LEG } from './leg-positions';
+
+/** Under 0.1 s a hop cannot be told from a step, so `low_jump` stops there. */
+const MIN_FLIGHT_S = 0.1;
+
+function buildTakeoff({ vary, faultId }: ChoreographyContext, extension: number): Phase[] {
+    const holdS = vary.between(0.6, 1.3) * (faultId === 'rushed_entry' ? RUSHED_ENTRY_SCALE : 1);
+    const bentHipHeightM = vary.byLevel([0.83, 0.89], [0.76, 0.84]);
+    return [
+        { name: 'takeoff_edge', durationS: 0.5 * holdS, edges: ['LF'] },
+        {
+            name: 'knee_bend',
+            durationS: 0.5 * holdS,
+            edges: ['LF'],
+            hipHeightM: bentHipHeightM,
+            right: getFreeLeg('behind', 0.75 * extension),
+        },
+        {
+            name: 'takeoff',
+            durationS: vary.between(0.28, 0.4),
+            edges: ['LF'],
+            hipHeightM: [bentHipHeightM, 0.99],
+            left: { forwardM: -0.08, pitchDeg: [0, 0, vary.byLevel([8, 20], [15, 28])] },
+            right: chainLeg(getFreeLeg('passing', 1), getFreeLeg('knee', 0.75 * extension)),
+        },
+    ];
+}
+
+/** The right toe pick lands first and pushes, and the left blade takes over the glide. */
+function buildHop({ vary, faultId }: ChoreographyContext, extension: number): Phase[] {
+    const flightS = vary.byLevel([0.11, 0.2], [0.25, 0.35]);
+    const pickPitchDeg = vary.between(20, 38);
+    const pick = { ...SUPPORT_LEG, forwardM: 0.12, outM: 0.06, pitchDeg: pickPitchDeg };
+    const raised = {
+        ...getFreeLeg('trailing', 0.4 * extension),
+        outM: 0.06,
+        turnoutDeg: 0,
+        edgeDeg: 0,
+    };
+    return [
+        {
+            name: 'flight',
+            durationS: Math.max(
+                MIN_FLIGHT_S,
+                flightS * (faultId === 'low_jump' ? LOW_JUMP_SCALE : 1),
+            ),
+            isAirborne: true,
+            edges: [],
+            hipHeightM: 0.97,
+            left: { ...raised, pitchDeg: vary.byLevel([15, 30], [25, 40]) },
+            right: { ...pick, tracking: 0 },
+        },
+        {
+            name: 'toe_pick',
+            durationS: vary.between(0.12, 0.28),
+            edges: [],
+            hipHeightM: 0.88,
+            left: chainLeg({ ...raised, forwardM: 0 }, { ...SUPPORT_LEG, forwardM: 0.06 }),
+            right: { forwardM: -0.25, pitchDeg: pickPitchDeg + 10, anchor: [0.8, 0.8, 0.8, 0.4] },
+        },
+        {
+            name: 'glide',
+            durationS: 0.35,
+            edges: ['LF'],
+            hipHeightM: 0.85,
+            left: SUPPORT_LEG,
+            right: { ...getFreeLeg('trailing', extension), anchor: [0, 0, 0, 0], tracking: 1 },
+        },
+    ];
+}
+
+/** With `step_out`, the right foot comes straight back down beside the left one. */
+function buildExit({ faultId }: ChoreographyContext): Phase[] {
+    const glide: Phase = { name: 'glide', durationS: 0.8, edges: ['LF'], hipHeightM: 0.9 };
+    const touchDown: Phase = {
+        name: 'step_out',
+        durationS: 0.14,
+        edges: ['LF', 'RF'],
+        right: { ...SUPPORT_LEG, outM: 0.22 },
+    };
+    return faultId === 'step_out' ? [touchDown, { ...glide, edges: ['LF', 'RF'] }] : [glide];
+}
+
+function buildBunnyHop(context: ChoreographyContext): Movement {
+    const { vary } = context;
+    const extension = vary.byLevel([0.4, 0.8], [0.7, 1.1]);
+    return {
+        entryTravel: 'forward',
+        entrySpeedMps: vary.byLevel([1, 2], [3, 4]),
+        phases: [
+            ...FORWARD_PUSH.build({ extension, curveDps: 0 }, vary),
+            ...markElement({ revolutionCount: 0 }, [
+                ...buildTakeoff(context, extension),
+                ...buildHop(context, extension),
+                ...buildExit(context),
+            ]),
+        ],
+    };
+}
+
+export const BUNNY_HOP: Choreography = {
+    hasDirection: false,
+    faultIds: ['step_out', 'rushed_entry', 'low_jump'],
+    build: buildBunnyHop,
+};
