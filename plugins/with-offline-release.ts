@@ -1,0 +1,34 @@
+import path from 'node:path';
+
+import { type ConfigPlugin, withDangerousMod, XML } from 'expo/config-plugins';
+
+const RELEASE_MANIFEST = {
+    manifest: {
+        $: {
+            'xmlns:android': 'http://schemas.android.com/apk/res/android',
+            'xmlns:tools': 'http://schemas.android.com/tools',
+        },
+        'uses-permission': [
+            { $: { 'android:name': 'android.permission.INTERNET', 'tools:node': 'remove' } },
+        ],
+    },
+};
+
+/**
+ * Removes INTERNET from Android release builds. `android.blockedPermissions` would also remove it
+ * from development builds, which load their bundle from Metro.
+ */
+const withOfflineRelease: ConfigPlugin = (config) =>
+    withDangerousMod(config, [
+        'android',
+        async (modConfig) => {
+            const { platformProjectRoot } = modConfig.modRequest;
+            await XML.writeXMLAsync({
+                path: path.join(platformProjectRoot, 'app/src/release/AndroidManifest.xml'),
+                xml: RELEASE_MANIFEST,
+            });
+            return modConfig;
+        },
+    ]);
+
+export default withOfflineRelease;
