@@ -26,7 +26,10 @@ export interface Calibration {
 /** Classifier input, by family and feature name. Stored with the attempt as JSON. */
 export interface ElementFeatures {
     version: number;
+    /** Holds the family whose detector found the element. */
     values: Partial<Record<Family, Record<string, number>>>;
+    /** The foot of the only sensor, after mirroring; absent with two sensors. */
+    singleFoot?: Foot;
 }
 
 /**
@@ -65,6 +68,13 @@ export interface DetectedElement {
     sampleBlocks: SampleBlock[];
 }
 
+/** A detector's report, with the times of its core on the arrival clock. */
+export interface ElementCandidate {
+    startMs: number;
+    endMs: number;
+    features: ElementFeatures;
+}
+
 export interface MotionPipelineOptions {
     /** Each sensor's last calibration, used until stillness gives a new one. */
     calibrations?: Partial<Record<Foot, Calibration>>;
@@ -72,6 +82,8 @@ export interface MotionPipelineOptions {
     onElement: (element: DetectedElement) => void;
     /** Called when 2 s of stillness have calibrated `foot`. */
     onCalibration?: (foot: Foot, calibration: Calibration) => void;
+    /** Called for everything that a detector reports, before arbitration. Profiles train on it. */
+    onCandidate?: (candidate: ElementCandidate) => void;
 }
 
 export interface MotionPipeline {

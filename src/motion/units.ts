@@ -1,0 +1,3 @@
+export const GRAVITY_MPS2 = 9.80665;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const DEGREES_PER_RADIAN = 180 / Math.PI;
