@@ -1,0 +1,16 @@
+import { createStore } from 'zustand/vanilla';
+
+export type DevClock = ReturnType<typeof createDevClock>;
+
+/** The system clock plus an offset. Timers are not affected, as after a suspension. */
+export function createDevClock() {
+    const store = createStore(() => ({ offsetMs: 0 }));
+
+    return {
+        store,
+        getTimeMs: () => Date.now() + store.getState().offsetMs,
+        advance(durationMs: number): void {
+            store.setState(({ offsetMs }) => ({ offsetMs: offsetMs + durationMs }));
+        },
+    };
+}

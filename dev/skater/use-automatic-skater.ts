@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useStore } from 'zustand';
+
+import { getStarterPlan } from '@/catalog/starter-plans';
+import { useCurrentTodoItem, useLiveSession } from '@/hooks/use-live-session';
+import { useProfile } from '@/hooks/use-profile';
+import { useTodoList } from '@/hooks/use-todo-list';
+
+import type { DevPlatform } from '../dev-platform';
+import { createPracticeRows } from './practice-attempts';
+
+/** Also the longest rest between two attempts. */
+const POLL_INTERVAL_MS = 500;
+const FAULT_PROBABILITY = 0.5;
+/** A short set, so that a list which opens with one still gives a detection within 15 s. */
+const FIRST_SET_REPETITION_COUNT = 5;
+
+/**
+ * Skates the current to-do item while a session runs. With the list done it goes round the list,
+ * and with no list round the starter plan.
+ */
+export function useAutomaticSkater({ link, automaticSkaterStore }: DevPlatform): void {
+    const { isEnabled } = useStore(automaticSkaterStore);
+    const session = useLiveSession();
+    const currentItem = useCurrentTodoItem()?.item;
+    const items = useTodoList().data?.items;
+    const profile = useProfile().data;
+    const attemptCount = useRef(0);
+    const isSkating = isEnabled && session?.pauseReason === null;
+
+    const skateNextAttempt = useEffectEvent(() => {
+        if (!session || !profile || !items || session.isCalibrating || link.isPlaying()) return;
+        const plan = items.length > 0 ? items : getStarterPlan(profile.level);
+        const { techniqueId } = currentItem ?? plan[attemptCount.current % plan.length];
+        const isFirstAttempt = attemptCount.current === 0;
+        attemptCount.current += 1;
+        const rows = createPracticeRows({
+            techniqueId,
+            seed: attemptCount.current,
+            level: profile.level,
+            direction: profile.expectedDirection,
+            faultProbability: isFirstAttempt ? 0 : FAULT_PROBABILITY,
+            repetitionCount: isFirstAttempt ? FIRST_SET_REPETITION_COUNT : undefined,
+        });
+        void link.play(rows);
+    });
+
+    useEffect(() => {
+        if (!isSkating) return;
+        const timer = setInterval(skateNextAttempt, POLL_INTERVAL_MS);
+        return () => {
+            clearInterval(timer);
+            link.stopPlayback();
+        };
+    }, [isSkating, link]);
+}

@@ -1,0 +1,14 @@
+import type { Foot, TechniqueId } from '@/catalog/terms';
+import type { Attempt } from '@/repositories/attempts';
+
+export type SessionEvents = {
+    /** The attempt and its samples are committed. */
+    attemptSaved: { attempt: Attempt; isPersonalBest: boolean };
+    itemCompleted: { techniqueId: TechniqueId };
+    /** Follows the `itemCompleted` of the last open item. */
+    listCompleted: undefined;
+    /** The sensor has been silent for 2 s while the session was running. */
+    sensorLost: { foot: Foot };
+    /** A session's start or end is committed. */
+    openSessionChanged: undefined;
+};
