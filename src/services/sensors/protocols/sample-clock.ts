@@ -52,7 +52,8 @@ export function createSampleClock(): (samples: MotionSample[], arrivalMs: number
             originMs += lagMs;
             return flushSamples(0);
         }
-        const correctionMs = CORRECTION_GAIN * lagMs;
+        // The lag of a burst that is catching up says nothing about the sensor's rate.
+        const correctionMs = lateSinceMs === null ? CORRECTION_GAIN * lagMs : 0;
         return flushSamples(
             Math.max(-MAX_CORRECTION_MS, Math.min(MAX_CORRECTION_MS, correctionMs)),
         );
