@@ -152,6 +152,7 @@ export const attempts = sqliteTable(
         index('attempts_by_todo_item').on(table.todoItemId),
         index('attempts_by_day').on(table.dayKey, table.techniqueId, table.score),
         index('attempts_by_technique').on(table.techniqueId, table.startedAtMs),
+        index('attempts_by_technique_day').on(table.techniqueId, table.dayKey, table.score),
         index('attempts_by_rank').on(
             table.techniqueId,
             table.sensorCount,

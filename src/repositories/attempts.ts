@@ -6,7 +6,7 @@ import { attempts, sampleBlocks } from '@/db/schema';
 import type { PersonalExample, SampleBlock } from '@/motion/types';
 
 import { PAGE_SIZE } from './paging';
-import { isPersonalBest } from './score-expressions';
+import { attemptRowId, isPersonalBest } from './score-expressions';
 
 export type AttemptDetail = typeof attempts.$inferSelect & { isPersonalBest: boolean };
 
@@ -38,7 +38,7 @@ export function listSessionAttempts(
     sessionId: string,
     offset = 0,
 ): Promise<Attempt[]> {
-    return listAttemptPage(database, eq(attempts.sessionId, sessionId), desc(sql`rowid`), offset);
+    return listAttemptPage(database, eq(attempts.sessionId, sessionId), desc(attemptRowId), offset);
 }
 
 export function listTechniqueAttempts(
@@ -87,7 +87,7 @@ export function listPersonalExamples(database: Database): Promise<PersonalExampl
     return database.read((executor) => {
         const relabeled = executor
             .select({
-                rowId: sql<number>`rowid`.as('row_id'),
+                rowId: attemptRowId.as('row_id'),
                 recency: sql<number>`row_number() over (
                     partition by ${attempts.techniqueId} order by ${attempts.startedAtMs} desc
                 )`.as('recency'),
@@ -98,7 +98,7 @@ export function listPersonalExamples(database: Database): Promise<PersonalExampl
         return executor
             .select({ techniqueId: sql<TechniqueId>`${attempts.techniqueId}`, features })
             .from(relabeled)
-            .innerJoin(attempts, eq(sql`${attempts}.rowid`, relabeled.rowId))
+            .innerJoin(attempts, eq(attemptRowId, relabeled.rowId))
             .where(lte(relabeled.recency, MAX_EXAMPLES_PER_TECHNIQUE));
     });
 }

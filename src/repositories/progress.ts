@@ -11,7 +11,12 @@ import type { Database, Executor } from '@/db/database';
 import { attempts } from '@/db/schema';
 import type { DayRange } from '@/helpers/day-keys';
 
-import { averageSubscores, selectBestAttemptId, selectLastScore } from './score-expressions';
+import {
+    attemptRowId,
+    averageSubscores,
+    selectBestRowId,
+    selectLastScore,
+} from './score-expressions';
 import { buildTrend, type Trend } from './trends';
 
 /** Over all time. */
@@ -41,8 +46,8 @@ function selectTechniqueScores(
         techniqueIds.map((id) => sql`(${id})`),
         sql`, `,
     );
-    const bestAttemptIds = sql`(
-        select ${selectBestAttemptId(sql`techniques.column1`)} from (values ${idRows}) techniques
+    const bestRowIds = sql`(
+        select ${selectBestRowId(sql`techniques.column1`)} from (values ${idRows}) techniques
     )`;
     return executor
         .select({
@@ -52,7 +57,7 @@ function selectTechniqueScores(
             lastScore: sql<number>`${selectLastScore(attempts.techniqueId)}`,
         })
         .from(attempts)
-        .where(inArray(attempts.id, bestAttemptIds));
+        .where(inArray(attemptRowId, bestRowIds));
 }
 
 function isInRange({ firstDayKey, lastDayKey }: DayRange) {

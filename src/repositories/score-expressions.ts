@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/sqlite-core';
 
 import type { SubscoreName } from '@/catalog/terms';
@@ -24,34 +24,36 @@ export function averageSubscores(columns: Record<SubscoreName, SQLWrapper>) {
     };
 }
 
-function selectEarlierAttempts(condition: SQL | undefined) {
+function hasEarlierAttempt(...conditions: SQL[]) {
     const isEarlier = lt(other.startedAtMs, attempts.startedAtMs);
-    return subquery
-        .select({ score: other.score })
-        .from(other)
-        .where(and(eq(other.techniqueId, attempts.techniqueId), isEarlier, condition));
+    return exists(
+        subquery
+            .select({ score: other.score })
+            .from(other)
+            .where(and(eq(other.techniqueId, attempts.techniqueId), isEarlier, ...conditions)),
+    );
 }
 
-/** Attempts rank by sensor count first, so one sensor never beats a two-sensor best. */
-const ranksAtLeastEqual = gte(
-    sql`(${other.sensorCount}, ${other.score})`,
-    sql`(${attempts.sensorCount}, ${attempts.score})`,
-);
+const hasMoreSensors = gt(other.sensorCount, attempts.sensorCount);
+const hasSameSensors = eq(other.sensorCount, attempts.sensorCount);
 
-const scoresLower = and(
-    eq(other.sensorCount, attempts.sensorCount),
-    lt(other.score, attempts.score),
-);
-
-/** True for an attempt that outranks all earlier ones of its technique and improves on one. */
+/**
+ * True for an attempt that outranks all earlier ones of its technique and improves on one.
+ * Attempts rank by sensor count first, so one sensor never beats a two-sensor best.
+ */
 export const isPersonalBest = sql`case
-    when ${exists(selectEarlierAttempts(ranksAtLeastEqual))} then 0
-    else ${exists(selectEarlierAttempts(scoresLower))} end`.mapWith(Boolean);
+    when ${hasEarlierAttempt(hasMoreSensors)} then 0
+    when ${hasEarlierAttempt(hasSameSensors, gte(other.score, attempts.score))} then 0
+    else ${hasEarlierAttempt(hasSameSensors, lt(other.score, attempts.score))}
+end`.mapWith(Boolean);
 
-/** The id of the best attempt of `techniqueId`: the first that reached the top rank. */
-export function selectBestAttemptId(techniqueId: SQLWrapper) {
+/** Every index holds the rowid, so selecting it reads no table row. */
+export const attemptRowId = sql<number>`${attempts}.rowid`;
+
+/** The rowid of the best attempt of `techniqueId`: the first that reached the top rank. */
+export function selectBestRowId(techniqueId: SQLWrapper) {
     return subquery
-        .select({ id: other.id })
+        .select({ rowId: sql`${other}.rowid` })
         .from(other)
         .where(eq(other.techniqueId, techniqueId))
         .orderBy(desc(other.sensorCount), desc(other.score), other.startedAtMs)

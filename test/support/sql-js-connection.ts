@@ -7,12 +7,9 @@ export type StatementPredicate = (sql: string, parameters: SqlValue[]) => boolea
 export interface SqlJsConnection extends SqlConnection {
     /** Each statement for which `predicate` returns true fails as on a full disk; null ends it. */
     failStatements(predicate: StatementPredicate | null): void;
-    /** The content of the database file. An open transaction is lost, as in a killed process. */
+    /** The content of the database file. sql.js refuses it while a transaction is open. */
     exportBytes(): Uint8Array;
 }
-
-/** sql.js reopens the connection to export it, which resets these pragmas. */
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
 
 /** Real SQLite, compiled to WebAssembly, on a copy of `bytes` or on an empty database. */
 export async function openSqlJsConnection(bytes?: Uint8Array): Promise<SqlJsConnection> {
@@ -45,20 +42,15 @@ export async function openSqlJsConnection(bytes?: Uint8Array): Promise<SqlJsConn
             }
             return readRows(sql, parameters);
         },
-        // The sql.js handle holds the file, so it stays open for `exportBytes`.
+        // Discards an open transaction, as closing does, but keeps the handle: it holds the file.
+        // The savepoint opens a transaction if there is none, so that the rollback succeeds.
         async close() {
+            sqlite.exec('savepoint closing; rollback');
             isClosed = true;
         },
         failStatements(predicate) {
             shouldFail = predicate;
         },
-        exportBytes() {
-            const restoreStatements = CONNECTION_PRAGMAS.map(
-                (name) => `pragma ${name} = ${readRows(`pragma ${name}`)[0][0]}`,
-            );
-            const fileBytes = sqlite.export();
-            restoreStatements.forEach((statement) => sqlite.run(statement));
-            return fileBytes;
-        },
+        exportBytes: () => sqlite.export(),
     };
 }

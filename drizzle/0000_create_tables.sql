@@ -32,6 +32,7 @@ CREATE INDEX `attempts_by_session_technique` ON `attempts` (`session_id`,`techni
 CREATE INDEX `attempts_by_todo_item` ON `attempts` (`todo_item_id`);--> statement-breakpoint
 CREATE INDEX `attempts_by_day` ON `attempts` (`day_key`,`technique_id`,`score`);--> statement-breakpoint
 CREATE INDEX `attempts_by_technique` ON `attempts` (`technique_id`,`started_at_ms`);--> statement-breakpoint
+CREATE INDEX `attempts_by_technique_day` ON `attempts` (`technique_id`,`day_key`,`score`);--> statement-breakpoint
 CREATE INDEX `attempts_by_rank` ON `attempts` (`technique_id`,`sensor_count`,`score`,`started_at_ms`);--> statement-breakpoint
 CREATE INDEX `attempts_favorite` ON `attempts` (`started_at_ms`) WHERE favorite = 1;--> statement-breakpoint
 CREATE INDEX `attempts_relabeled` ON `attempts` (`technique_id`,`started_at_ms`) WHERE relabeled = 1;--> statement-breakpoint
