@@ -1,0 +1,256 @@
+import type { Choreography, ChoreographyContext } from '../choreography';
+import { FAULT_OSCILLATION_DEG, type FaultId } from '../faults';
+import { markElement, mirrorPhase, type Phase, sampleKeyframes } from '../model/phase';
+import { getCurveDps, getSmoothStep, wrapDegrees } from '../model/physics';
+import { createBackwardCycle } from './crossovers';
+import {
+    drawExtension,
+    extendFreeFoot,
+    FREE_FOOT_BEHIND,
+    FREE_FOOT_IN_FRONT,
+    lowerFreeFoot,
+    moveBothFeet,
+    SKATING_FOOT,
+} from './foot-positions';
+import { createStepForward } from './turn-phases';
+
+const SPIN_FAULT_IDS: readonly FaultId[] = ['wobble', 'rocking', 'stalling', 'slow_spin'];
+const SLOW_SPIN_SCALE = 0.7;
+/** Just over the two revolutions that separate a spin from a turn. */
+const MIN_REVOLUTION_COUNT = 2.15;
+/** Share of the peak rate that a stalling spin loses by its end. */
+const STALLING_DECAY = 0.8;
+const RATE_KEYFRAME_COUNT = 24;
+const SPIN_BLEND_S = 0.3;
+/** The upright spin's entry three-turn, which counts towards its revolutions. */
+const HOOK_DEG = 180;
+
+interface Rotation {
+    revolutionCount: number;
+    peakDps: number;
+    /** Share of the peak rate with which the spin starts, before the limbs are drawn in. */
+    initialShare: number;
+}
+
+/** The channels of the sustained rotation. `entryDeg` was already turned before it. */
+function createSpinPhase(context: ChoreographyContext, rotation: Rotation, entryDeg: number) {
+    const { vary, faultId } = context;
+    const rateScale = faultId === 'slow_spin' ? SLOW_SPIN_SCALE : 1;
+    const revolutionCount =
+        context.revolutionCount ??
+        Math.max(MIN_REVOLUTION_COUNT, rateScale * rotation.revolutionCount);
+    const usualDecay = vary.byLevel([0.1, 0.3], [0.05, 0.2]);
+    const isStalling = faultId === 'stalling';
+    const initialShare = isStalling ? 1 : rotation.initialShare;
+    const shares = sampleKeyframes(
+        RATE_KEYFRAME_COUNT,
+        (progress) =>
+            (initialShare + (1 - initialShare) * getSmoothStep(progress, 0.5)) *
+            (1 - (isStalling ? STALLING_DECAY * progress : usualDecay * progress ** 2)),
+    );
+    const shareSum = shares.reduce((sum, share) => sum + share);
+    const totalDeg = 360 * revolutionCount - entryDeg;
+    const meanDps = (rateScale * rotation.peakDps * shareSum) / RATE_KEYFRAME_COUNT;
+    const getOscillation = (id: FaultId) =>
+        sampleKeyframes(8, (progress) =>
+            faultId === id && progress < 1 ? FAULT_OSCILLATION_DEG : 0,
+        );
+    const phase: Phase = {
+        name: 'spin',
+        durationS: totalDeg / meanDps,
+        blendS: SPIN_BLEND_S,
+        turnDeg: shares.map((share) => (totalDeg * share) / shareSum),
+        wobbleDeg: getOscillation('wobble'),
+        rockingDeg: getOscillation('rocking'),
+    };
+    return { phase, revolutionCount };
+}
+
+export const TWO_FOOT_SPIN: Choreography = {
+    hasDirection: true,
+    faultIds: SPIN_FAULT_IDS,
+    build(context) {
+        const { vary } = context;
+        const rotation = {
+            revolutionCount: vary.byLevel([2, 4], [6, 10]),
+            peakDps: vary.byLevel([270, 470], [570, 920]),
+            initialShare: vary.byLevel([0.8, 1], [0.6, 0.85]),
+        };
+        const outM = vary.between(0.1, 0.17);
+        const edgeDeg = vary.between(0, 8);
+        const windUpDeg = vary.between(5, 25);
+        const { phase, revolutionCount } = createSpinPhase(context, rotation, 0);
+        const windUp: Phase = {
+            name: 'wind up',
+            durationS: 0.8,
+            turnDeg: -windUpDeg,
+            hipHeightM: 0.85,
+            ...moveBothFeet({ outM: outM + 0.05, turnoutDeg: -6, edgeDeg, tracking: 0 }),
+        };
+        const spin: Phase = {
+            ...phase,
+            edges: ['LBI', 'RFI'],
+            hipHeightM: [0.93, 0.95, 0.95, 0.93],
+            // The left foot spins on its ball and the right foot nearer its heel.
+            left: { outM: [outM, outM, outM], pitchDeg: [2, 2, 2] },
+            right: { outM: [outM, outM, outM], pitchDeg: [-1, -1, -1] },
+        };
+        return {
+            entryTravel: 'forward',
+            entrySpeedMps: 0,
+            phases: [
+                windUp,
+                ...markElement({ revolutionCount }, [spin]),
+                { name: 'check', durationS: 0.7, hipHeightM: 0.88 },
+            ],
+        };
+    },
+};
+
+/** Clockwise backward crossovers, a wound-up RBI edge, and a step into the circle onto LFO. */
+function createBackwardEntry({ vary }: ChoreographyContext, speedMps: number): Phase[] {
+    const cycle = createBackwardCycle({
+        periodS: vary.byLevel([1.8, 2.4], [1.2, 1.5]),
+        speedMps,
+        outerPush: 0.8,
+        underPush: 0.8,
+        pushEdgeDeg: 6,
+        toePushDeg: 0,
+        crossLiftM: 0,
+    });
+    const exitPosition = extendFreeFoot(FREE_FOOT_BEHIND, 0.8);
+    return [
+        {
+            name: 'enter the circle',
+            edges: ['LBO', 'RBI'],
+            durationS: 0.6,
+            curveDps: -40,
+            hipHeightM: 0.86,
+        },
+        ...cycle.slice(0, -1).map(mirrorPhase),
+        {
+            name: 'wind up',
+            edges: ['RBI'],
+            durationS: 0.7,
+            curveDps: [-50, -20],
+            left: {
+                ...SKATING_FOOT,
+                forwardM: [-0.3, -0.2],
+                outM: [-0.2, 0.1],
+                liftM: [0.08, 0.08],
+            },
+            right: SKATING_FOOT,
+        },
+        ...createStepForward({
+            peakDps: vary.byLevel([250, 350], [350, 500]),
+            openDeg: 60,
+            exitPosition,
+        }).map((phase, index) => ({ ...phase, edges: undefined, curveDps: 10 * index })),
+    ];
+}
+
+const FORWARD_ENTRY: Phase[] = [
+    {
+        name: 'shift weight',
+        durationS: 0.6,
+        curveDps: 40,
+        left: SKATING_FOOT,
+        right: { outM: 0.15 },
+    },
+];
+
+export const UPRIGHT_SPIN: Choreography = {
+    hasDirection: true,
+    faultIds: SPIN_FAULT_IDS,
+    build(context) {
+        const { vary } = context;
+        const rotation = {
+            revolutionCount: vary.byLevel([3, 4], [10, 25]),
+            peakDps: vary.byLevel([380, 620], [1050, 1650]),
+            initialShare: vary.byLevel([0.8, 1], [0.5, 0.7]),
+        };
+        const speedMps = vary.byLevel([1, 1.5], [2, 3]);
+        const entryLeanDeg = vary.byLevel([10, 15], [20, 35]);
+        const extension = drawExtension(vary);
+        const kneeLiftM = vary.byLevel([0.08, 0.25], [0.15, 0.32]);
+        const freePitchDeg = vary.between(15, 45);
+        const edgeDeg = vary.between(0, 8);
+        const exitMps = vary.byLevel([0.5, 1], [1, 1.8]);
+        const { phase, revolutionCount } = createSpinPhase(context, rotation, HOOK_DEG);
+        const isForwardEntry = vary.chance(0.6 - 0.4 * context.skater.skill);
+        const hookDps = Math.min(550, rotation.peakDps * rotation.initialShare);
+
+        const entryEdge: Phase = {
+            name: 'deep entry edge',
+            edges: ['LFO'],
+            durationS: vary.between(0.8, 1.2),
+            speedMps: 0.75 * speedMps,
+            curveDps: Math.min(170, getCurveDps(entryLeanDeg, 0.75 * speedMps)),
+            hipHeightM: 0.8,
+            left: { tracking: [1, 1, 0] },
+            right: extendFreeFoot(FREE_FOOT_BEHIND, extension),
+        };
+        const hook: Phase = {
+            name: 'turn',
+            durationS: HOOK_DEG / hookDps,
+            turnDeg: HOOK_DEG,
+            speedMps: 0,
+            curveDps: 0,
+            leanGain: 0.4,
+            hipHeightM: 0.87,
+            left: { forwardM: -0.03, outM: 0.02, pitchDeg: 3, edgeDeg },
+            right: {
+                forwardM: -0.05,
+                outM: 0.2 + 0.35 * extension,
+                liftM: 0.1 + 0.12 * extension,
+                pitchDeg: 15,
+            },
+        };
+        const spin: Phase = {
+            ...phase,
+            edges: ['LBI'],
+            // The skater leaves the spin backward, wherever the rotation ends.
+            travelTurnDeg: [0, wrapDegrees(360 * revolutionCount - 180), 0],
+            hipHeightM: [0.94, 0.96, 0.96, 0.96, 0.9],
+            right: {
+                forwardM: [FREE_FOOT_IN_FRONT.forwardM * extension, 0.12, 0.1, 0.08, 0.03],
+                outM: [0.1 + 0.2 * extension, 0.08, 0.06, 0.07, 0.12],
+                liftM: [kneeLiftM, kneeLiftM, 0.8 * kneeLiftM, 0.5 * kneeLiftM, 0.05],
+                turnoutDeg: [25, 20, 15, 10, 0],
+                pitchDeg: [10, freePitchDeg, freePitchDeg, freePitchDeg, 8],
+                edgeDeg: 0,
+            },
+        };
+        const exit: Phase[] = [
+            {
+                name: 'push out',
+                durationS: 0.55,
+                speedMps: exitMps,
+                curveDps: 55,
+                hipHeightM: 0.86,
+                left: { forwardM: 0.1, outM: 0.28, liftM: [0, 0, 0.04], pitchDeg: 0 },
+                right: { ...SKATING_FOOT, liftM: [0, 0, 0], pitchDeg: [0, 0], tracking: 0 },
+            },
+            {
+                name: 'exit edge',
+                edges: ['RBO'],
+                durationS: 0.6,
+                leanGain: 1,
+                left: { ...extendFreeFoot(FREE_FOOT_BEHIND, extension), tracking: 1 },
+                right: { tracking: 1 },
+            },
+            { name: 'exit edge', edges: ['RBO'], durationS: vary.between(0.3, 1), curveDps: 40 },
+            { name: 'feet together', edges: ['RBO'], durationS: 0.55, left: lowerFreeFoot() },
+        ];
+        return {
+            entryTravel: isForwardEntry ? 'forward' : 'backward',
+            entrySpeedMps: speedMps,
+            phases: [
+                ...(isForwardEntry ? FORWARD_ENTRY : createBackwardEntry(context, speedMps)),
+                entryEdge,
+                ...markElement({ revolutionCount }, [hook, spin]),
+                ...exit,
+            ],
+        };
+    },
+};

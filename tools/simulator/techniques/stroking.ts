@@ -1,0 +1,132 @@
+import type { Choreography, ChoreographyContext } from '../choreography';
+import { mirrorPhase, type Phase } from '../model/phase';
+import { getCurveDps } from '../model/physics';
+import { SKATING_FOOT } from './foot-positions';
+import { drawSetStyle, markSets, SET_FAULT_IDS } from './set-phases';
+
+/** The gliding foot stays under this turn rate, however slow the skater is. */
+const MAX_GLIDE_CURVE_DPS = 22;
+/** Speed that friction takes between two pushes, and that the next push restores. */
+const GLIDE_LOSS_MPS = 0.15;
+const MAX_SPEED_GAIN_MPS = 1.2;
+
+interface Stroke {
+    periodS: number;
+    speedMps: number;
+    /** Turn rate of the path on the gliding foot. */
+    curveDps: number;
+    /** 1 is a fully extended leg. */
+    extension: number;
+    turnoutDeg: number;
+    pushEdgeDeg: number;
+    toePushDeg: number;
+    hipHeightM: number;
+}
+
+/** The right foot pushes, and the left foot glides. */
+function createStroke(stroke: Stroke): Phase[] {
+    const { periodS, speedMps, extension, turnoutDeg, pushEdgeDeg, hipHeightM } = stroke;
+    const pushS = Math.min(0.55, 0.4 * periodS);
+    const extendS = Math.min(0.25, 0.2 * periodS);
+    const gatherS = Math.min(0.6, 0.35 * periodS);
+    const widthM = 0.1 + 0.4 * extension;
+    return [
+        {
+            name: 'push',
+            edges: ['LFO', 'RFI'],
+            durationS: pushS,
+            speedMps,
+            curveDps: stroke.curveDps,
+            hipHeightM: hipHeightM - 0.03,
+            left: { ...SKATING_FOOT, outM: 0.02, liftM: [0, 0, 0] },
+            right: {
+                forwardM: -0.25 * extension,
+                outM: widthM - 0.08 * extension,
+                turnoutDeg: 0.75 * turnoutDeg,
+                pitchDeg: [0, stroke.toePushDeg],
+                edgeDeg: pushEdgeDeg,
+                tracking: [1, 0.4],
+            },
+        },
+        {
+            name: 'extend',
+            edges: ['LFO'],
+            durationS: extendS,
+            right: {
+                forwardM: -0.42 * extension,
+                outM: widthM,
+                liftM: 0.03 + 0.08 * extension,
+                turnoutDeg,
+                pitchDeg: Math.max(stroke.toePushDeg, 20 * extension),
+                tracking: 0,
+            },
+        },
+        {
+            name: 'glide',
+            edges: ['LFO'],
+            durationS: periodS - pushS - extendS - gatherS,
+            hipHeightM: hipHeightM - 0.02,
+        },
+        {
+            name: 'feet together',
+            edges: ['LF'],
+            durationS: gatherS,
+            speedMps: speedMps - GLIDE_LOSS_MPS,
+            curveDps: 0,
+            hipHeightM,
+            left: { outM: [0.03, 0.1], tracking: 1 },
+            right: { ...SKATING_FOOT, outM: 0.04, liftM: 0.03 },
+        },
+    ];
+}
+
+/** Alternating strokes that take the skater from `startMps` towards `targetMps`. */
+export function createStrokes(
+    context: ChoreographyContext,
+    startMps: number,
+    targetMps: number,
+): Phase[][] {
+    const { vary } = context;
+    const isPowerStroking = vary.chance(0.25 * context.skater.skill);
+    const glidingPeriodS = vary.byLevel([0.8, 1.2], [1.2, 2]);
+    const powerPeriodS = vary.between(0.6, 0.9);
+    const extension = vary.byLevel([0.4, 0.75], [0.8, 1.1]);
+    const turnoutDeg = vary.byLevel([26, 42], [35, 48]);
+    const pushEdgeDeg = vary.byLevel([10, 20], [28, 42]);
+    const glideEdgeDeg = vary.byLevel([0, 4], [4, 13]);
+    const hipHeightM = vary.byLevel([0.9, 0.95], [0.85, 0.9]);
+    const lapCurveDps = vary.between(-5, 5);
+    const { periodScales, swingScales, edgeScale, toePushDeg } = drawSetStyle(context);
+    const glideCurveDps = Math.min(MAX_GLIDE_CURVE_DPS, getCurveDps(glideEdgeDeg, targetMps));
+    const gainMps = Math.max(MAX_SPEED_GAIN_MPS, (targetMps - startMps) / periodScales.length);
+
+    return periodScales.map((periodScale, index) => {
+        const isRightPush = index % 2 === 0;
+        const swingScale = isRightPush ? swingScales.right : swingScales.left;
+        const phases = createStroke({
+            periodS: periodScale * (isPowerStroking ? powerPeriodS : glidingPeriodS),
+            speedMps: Math.min(targetMps, startMps + (index + 1) * gainMps) + GLIDE_LOSS_MPS,
+            curveDps: edgeScale * glideCurveDps + (isRightPush ? lapCurveDps : -lapCurveDps),
+            extension: extension * swingScale,
+            turnoutDeg: turnoutDeg * swingScale,
+            pushEdgeDeg: edgeScale * (pushEdgeDeg - glideEdgeDeg / 2),
+            toePushDeg,
+            hipHeightM,
+        });
+        return isRightPush ? phases : phases.map(mirrorPhase);
+    });
+}
+
+export const FORWARD_STROKING: Choreography = {
+    hasDirection: false,
+    faultIds: [...SET_FAULT_IDS, 'toe_push'],
+    build(context) {
+        const speedMps = context.vary.byLevel([1.5, 2.5], [4, 6]);
+        const entrySpeedMps = Math.min(speedMps, context.arrivalSpeedMps ?? speedMps);
+        return {
+            entryTravel: 'forward',
+            entrySpeedMps,
+            phases: markSets(createStrokes(context, entrySpeedMps, speedMps)),
+        };
+    },
+};
