@@ -1,5 +1,14 @@
 import type { Family } from '@/catalog/terms';
 
 import type { ElementFamily } from './element-family';
+import { GLIDE_FAMILY } from './glide/glide-family';
+import { SPIN_FAMILY } from './spin/spin-family';
+import { TURN_FAMILY } from './turn/turn-family';
+import { JUMP_FAMILY } from './jump/jump-family';
 
-export const ELEMENT_FAMILIES: Partial<Record<Family, ElementFamily>> = {};
+export const ELEMENT_FAMILIES: Partial<Record<Family, ElementFamily>> = {
+    glide: GLIDE_FAMILY,
+    turn: TURN_FAMILY,
+    spin: SPIN_FAMILY,
+    jump: JUMP_FAMILY,
+};
