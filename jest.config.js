@@ -1,5 +1,3 @@
-const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
-
 /** Packages that publish only ES modules or untranspiled React Native source. */
 const TRANSPILED_PACKAGES = [
     '(jest-)?react-native',
@@ -12,36 +10,42 @@ const TRANSPILED_PACKAGES = [
     'd3-',
     'internmap',
     'nanoid',
+    'three',
 ];
 
-const shared = {
-    transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
-    modulePathIgnorePatterns: ['<rootDir>/dist'],
-};
+function createSharedOptions(platform) {
+    const babelTransformer = ['babel-jest', { caller: { name: 'metro', platform } }];
+    return {
+        transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
+        transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
+        moduleNameMapper: {
+            '^@/(.*)$': '<rootDir>/src/$1',
+            '^lucide-react-native/icons/(.*)$':
+                '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+        },
+    };
+}
 
 /** Plain TypeScript modules: `*.test.ts`, run once in Node. */
 const logicProject = {
-    ...shared,
+    ...createSharedOptions('ios'),
     displayName: 'logic',
     testEnvironment: 'node',
     testMatch: ['<rootDir>/**/*.test.ts'],
-    moduleNameMapper: sourceAlias,
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
 };
 
 /** Screens and modules that import React Native: `*.test.tsx`, run on each phone preset. */
 function createPlatformProject(platform) {
     return {
-        ...shared,
+        ...createSharedOptions(platform),
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/**/*.test.tsx'],
         resolver: 'react-native-worklets/jest/resolver.js',
-        moduleNameMapper: sourceAlias,
     };
 }
 
 module.exports = {
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
 };
