@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { version as libraryVersion } from 'react-native-ble-plx/package.json';
 
 import {
