@@ -92,3 +92,17 @@ test('pruning that failed runs again at the next launch', async () => {
 
     expect(await listSampleBlocks(harness.database, attemptId)).toEqual([]);
 });
+
+test('the last-opened day is not stored again after all data is deleted', async () => {
+    await launchApp();
+    expect(harness.flags.get('lastOpenedDayKey')).toBe(TODAY);
+
+    harness.flags.clear();
+    // Holds the queue, so that the list renders as loading before it loads again.
+    void harness.database.read(() => new Promise((resolve) => setTimeout(resolve, 150)));
+    void harness.queryClient.resetQueries();
+    await flushQueries();
+    await flushQueries();
+
+    expect(harness.flags.get('lastOpenedDayKey')).toBeNull();
+});

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import type { DayKey } from '@/helpers/day-keys';
 import { pruneSampleBlocks } from '@/repositories/maintenance';
@@ -22,8 +22,15 @@ export function useDailyMaintenance(): void {
         onSuccess: (_, dayKey) => flags.set('lastOpenedDayKey', dayKey),
     });
 
+    // Deleting all data reloads the list and clears the flag, which must then stay cleared.
+    const checkedDayKey = useRef<DayKey | null>(null);
+
     useEffect(() => {
-        if (isListLoaded && flags.get('lastOpenedDayKey') !== todayKey) {
+        if (!isListLoaded || checkedDayKey.current === todayKey) {
+            return;
+        }
+        checkedDayKey.current = todayKey;
+        if (flags.get('lastOpenedDayKey') !== todayKey) {
             pruneSamples(todayKey);
         }
     }, [flags, isListLoaded, pruneSamples, todayKey]);

@@ -7,7 +7,7 @@ import { scoreAttempt } from '@/scoring/score-attempt';
 import type { AttemptScore, ScoringInput, SkaterContext } from '@/scoring/types';
 
 import { selectProfile } from './profile';
-import { averageSubscores } from './score-expressions';
+import { averageSubscores } from './attempt-expressions';
 
 type TimedScoringInput = ScoringInput & { startedAtMs: number };
 

@@ -1,12 +1,12 @@
-import { and, desc, eq, getTableColumns, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
-import { FEET, type TechniqueId } from '@/catalog/terms';
+import { FEET, TECHNIQUE_IDS, type TechniqueId } from '@/catalog/terms';
 import type { Database, Executor } from '@/db/database';
 import { attempts, sampleBlocks } from '@/db/schema';
 import type { PersonalExample, SampleBlock } from '@/motion/types';
 
 import { PAGE_SIZE } from './paging';
-import { attemptRowId, isPersonalBest } from './score-expressions';
+import { attemptRowId, createTechniqueRows, isPersonalBest } from './attempt-expressions';
 
 export type AttemptDetail = typeof attempts.$inferSelect & { isPersonalBest: boolean };
 
@@ -84,21 +84,17 @@ export function listSampleBlocks(database: Database, attemptId: string): Promise
 
 /** The most recent relabeled attempts of each technique. */
 export function listPersonalExamples(database: Database): Promise<PersonalExample[]> {
+    const techniques = createTechniqueRows(TECHNIQUE_IDS);
     return database.read((executor) => {
-        const relabeled = executor
-            .select({
-                rowId: attemptRowId.as('row_id'),
-                recency: sql<number>`row_number() over (
-                    partition by ${attempts.techniqueId} order by ${attempts.startedAtMs} desc
-                )`.as('recency'),
-            })
+        const recentRowIds = executor
+            .select({ rowId: attemptRowId })
             .from(attempts)
-            .where(isRelabeled)
-            .as('relabeled');
+            .where(and(isRelabeled, eq(attempts.techniqueId, techniques.id)))
+            .orderBy(desc(attempts.startedAtMs))
+            .limit(MAX_EXAMPLES_PER_TECHNIQUE);
         return executor
-            .select({ techniqueId: sql<TechniqueId>`${attempts.techniqueId}`, features })
-            .from(relabeled)
-            .innerJoin(attempts, eq(attemptRowId, relabeled.rowId))
-            .where(lte(relabeled.recency, MAX_EXAMPLES_PER_TECHNIQUE));
+            .select({ techniqueId: techniques.id, features })
+            .from(techniques.table)
+            .innerJoin(attempts, inArray(attemptRowId, recentRowIds));
     });
 }

@@ -6,7 +6,7 @@ import { attempts, sessions } from '@/db/schema';
 import type { DayKey, DayRange } from '@/helpers/day-keys';
 
 import { PAGE_SIZE } from './paging';
-import { roundAverage } from './score-expressions';
+import { roundAverage } from './attempt-expressions';
 import type { Session } from './sessions';
 
 export interface SessionOverview extends Session {

@@ -1,4 +1,4 @@
-import { and, between, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, inArray, isNotNull, sql, sum, type SQL } from 'drizzle-orm';
 
 import {
     DIRECTIONS,
@@ -9,15 +9,16 @@ import {
 } from '@/catalog/terms';
 import type { Database, Executor } from '@/db/database';
 import { attempts } from '@/db/schema';
-import type { DayRange } from '@/helpers/day-keys';
+import type { DayKey, DayRange } from '@/helpers/day-keys';
 
 import {
     attemptRowId,
     averageSubscores,
+    createTechniqueRows,
     selectBestRowId,
     selectLastScore,
-} from './score-expressions';
-import { buildTrend, type Trend } from './trends';
+} from './attempt-expressions';
+import { buildTrend, type DayTotal, type Trend } from './trends';
 
 /** Over all time. */
 export interface TechniqueScores {
@@ -37,18 +38,12 @@ export interface TechniqueProgress extends Trend {
 
 export type ProgressOverviewRow = Trend & TechniqueScores;
 
-/** Seeks each technique's best attempt in an index, where a `group by` would read every attempt. */
 function selectTechniqueScores(
     executor: Executor,
     techniqueIds: readonly TechniqueId[],
 ): Promise<TechniqueScores[]> {
-    const idRows = sql.join(
-        techniqueIds.map((id) => sql`(${id})`),
-        sql`, `,
-    );
-    const bestRowIds = sql`(
-        select ${selectBestRowId(sql`techniques.column1`)} from (values ${idRows}) techniques
-    )`;
+    const techniques = createTechniqueRows(techniqueIds);
+    const bestRowIds = sql`(select ${selectBestRowId(techniques.id)} from ${techniques.table})`;
     return executor
         .select({
             techniqueId: sql<TechniqueId>`${attempts.techniqueId}`,
@@ -64,26 +59,36 @@ function isInRange({ firstDayKey, lastDayKey }: DayRange) {
     return between(attempts.dayKey, firstDayKey, lastDayKey);
 }
 
-function selectDayTotals(executor: Executor, condition: SQL | undefined) {
+/** Has an entry for each technique with an attempt that meets `condition`. */
+async function selectDayTotals(executor: Executor, condition: SQL | undefined) {
     const { dayKey, techniqueId, score } = attempts;
-    return executor
-        .select({
-            dayKey,
-            techniqueId,
-            scoreSum: sql<number>`sum(${score})`,
-            attemptCount: count(),
-        })
+    // Raw values: the overview has over 1,000 rows, which drizzle maps too slowly without a JIT.
+    const rows = (await executor
+        .select({ techniqueId, dayKey, scoreSum: sum(score), attemptCount: count() })
         .from(attempts)
         .where(and(condition, isNotNull(score)))
         .groupBy(dayKey, techniqueId)
-        .orderBy(dayKey, techniqueId);
+        .orderBy(dayKey, techniqueId)
+        .values()) as [TechniqueId, DayKey, number, number][];
+
+    const totals: Partial<Record<TechniqueId, DayTotal[]>> = {};
+    for (const [id, day, scoreSum, attemptCount] of rows) {
+        (totals[id] ??= []).push({ dayKey: day, scoreSum, attemptCount });
+    }
+    return totals;
+}
+
+/** `condition` selects attempts of a single technique. */
+async function selectTrend(executor: Executor, condition: SQL | undefined): Promise<Trend> {
+    const [dayTotals = []] = Object.values(await selectDayTotals(executor, condition));
+    return buildTrend(dayTotals);
 }
 
 async function selectDirectionTrends(executor: Executor, condition: SQL | undefined) {
     const trends: TechniqueProgress['directions'] = [];
     for (const direction of DIRECTIONS) {
         const hasDirection = and(condition, eq(attempts.direction, direction));
-        trends.push({ direction, ...buildTrend(await selectDayTotals(executor, hasDirection)) });
+        trends.push({ direction, ...(await selectTrend(executor, hasDirection)) });
     }
     return trends.every((trend) => trend.attemptCount > 0) ? trends : [];
 }
@@ -103,7 +108,7 @@ export function getTechniqueProgress(
 ): Promise<TechniqueProgress> {
     const condition = and(eq(attempts.techniqueId, techniqueId), isInRange(range));
     return database.read(async (executor) => {
-        const trend = buildTrend(await selectDayTotals(executor, condition));
+        const trend = await selectTrend(executor, condition);
         const directions = await selectDirectionTrends(executor, condition);
         const [subscoreAverages] = await executor
             .select(averageSubscores(attempts))
@@ -124,7 +129,7 @@ export function listProgressOverview(
         const techniqueScores = await selectTechniqueScores(executor, TECHNIQUE_IDS);
         const rows = techniqueScores.map((scores) => ({
             ...scores,
-            ...buildTrend(dayTotals.filter((day) => day.techniqueId === scores.techniqueId)),
+            ...buildTrend(dayTotals[scores.techniqueId] ?? []),
         }));
         return rows.sort(
             (first, second) =>

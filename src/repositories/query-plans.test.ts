@@ -11,8 +11,8 @@ import { deleteSession } from './sessions';
 /** `other` is the alias of `attempts` in subqueries. */
 const LARGE_TABLE_SCAN = /^SCAN (attempts|other|sample_blocks)\b/;
 
-/** These hold only the attempts that the skater marked, so scanning one is not a full scan. */
-const PARTIAL_INDEX = /INDEX attempts_(favorite|relabeled)$/;
+/** It holds only the favorites, and a page stops after its last row. */
+const PARTIAL_INDEX = /INDEX attempts_favorite$/;
 
 let database: TestDatabase;
 let attempt: Attempt;

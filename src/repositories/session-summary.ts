@@ -6,7 +6,7 @@ import type { Database, Executor } from '@/db/database';
 import { attempts, sessions } from '@/db/schema';
 
 import { selectAttempts, type Attempt } from './attempts';
-import { averageSubscores, isPersonalBest, roundAverage } from './score-expressions';
+import { averageSubscores, isPersonalBest, roundAverage } from './attempt-expressions';
 import type { Session } from './sessions';
 import {
     computeTodoProgress,

@@ -5,7 +5,7 @@ import type { Database, Executor } from '@/db/database';
 import { attempts, todoItems } from '@/db/schema';
 import type { DayKey } from '@/helpers/day-keys';
 
-import { selectLastScore } from './score-expressions';
+import { selectLastScore } from './attempt-expressions';
 import { applyTemplate, selectRepeatsDaily } from './todo-template';
 
 export interface TodoItem extends Omit<typeof todoItems.$inferSelect, 'order'> {

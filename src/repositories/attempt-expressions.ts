@@ -1,10 +1,10 @@
 import { and, desc, eq, exists, gt, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/sqlite-core';
 
-import type { SubscoreName } from '@/catalog/terms';
+import type { SubscoreName, TechniqueId } from '@/catalog/terms';
 import { attempts } from '@/db/schema';
 
-// SQL fragments that define how scores are averaged and ranked. SQL aggregates skip null, which
+// SQL fragments on `attempts` that several repositories share. SQL aggregates skip null, which
 // leaves out unrecognized attempts and the balance of one-sensor attempts.
 
 const subquery = new QueryBuilder();
@@ -49,6 +49,18 @@ end`.mapWith(Boolean);
 
 /** Every index holds the rowid, so selecting it reads no table row. */
 export const attemptRowId = sql<number>`${attempts}.rowid`;
+
+/**
+ * A table with one row per technique. Joining it seeks each technique's attempts in an index,
+ * where `group by` would read the whole history.
+ */
+export function createTechniqueRows(techniqueIds: readonly TechniqueId[]) {
+    const rows = sql.join(
+        techniqueIds.map((id) => sql`(${id})`),
+        sql`, `,
+    );
+    return { table: sql`(values ${rows}) techniques`, id: sql<TechniqueId>`techniques.column1` };
+}
 
 /** The rowid of the best attempt of `techniqueId`: the first that reached the top rank. */
 export function selectBestRowId(techniqueId: SQLWrapper) {
