@@ -14,7 +14,10 @@ const TRANSPILED_PACKAGES = [
 ];
 
 function createSharedOptions(platform) {
-    const babelTransformer = ['babel-jest', { caller: { name: 'metro', platform } }];
+    const babelTransformer = [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform } },
+    ];
     return {
         transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
         transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],

@@ -1,0 +1,3 @@
+const { createBabelConfig } = require('../config/babel');
+
+module.exports = createBabelConfig('../src');

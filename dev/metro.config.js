@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.sourceExts.push('sql');
+// The browser preview loads SQLite as WebAssembly, and the stand-in replays CSV recordings.
+config.resolver.assetExts.push('wasm', 'csv');
+
+module.exports = config;

@@ -1,0 +1,18 @@
+import Svg from 'react-native-svg';
+
+import { HStack } from '../primitives/stack';
+import { Text } from '../primitives/text';
+import { SeriesLine } from './series-line';
+
+export function SeriesLegend({ label, isSecond = false }: { label: string; isSecond?: boolean }) {
+    return (
+        <HStack gap={1.5}>
+            <Svg aria-hidden width={17} height={4}>
+                <SeriesLine path="M2 2H15" isSecond={isSecond} />
+            </Svg>
+            <Text variant="captionLabel" color={isSecond ? 'secondSeries' : 'accentText'} isTabular>
+                {label}
+            </Text>
+        </HStack>
+    );
+}

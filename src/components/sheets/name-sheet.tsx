@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { TextField } from '../forms/text-field';
+import { FormSheet } from './form-sheet';
+
+interface NameSheetProps<Name> {
+    title: string;
+    label: string;
+    initialName: string;
+    rule: z.ZodMiniType<Name, string>;
+    characterLimit: number;
+    isBusy: boolean;
+    onSubmit: (name: Name) => void;
+    onClose: () => void;
+}
+
+/** Edits one short line of text. */
+export function NameSheet<Name>({
+    label,
+    initialName,
+    rule,
+    characterLimit,
+    onSubmit,
+    ...sheetProps
+}: NameSheetProps<Name>) {
+    const { control, handleSubmit } = useForm({
+        mode: 'onChange',
+        defaultValues: { name: initialName },
+        resolver: zodResolver(z.object({ name: rule }), undefined, { raw: true }),
+    });
+    const { field, fieldState } = useController({ control, name: 'name' });
+    const submitName = handleSubmit(({ name }) => onSubmit(rule.parse(name)));
+
+    return (
+        <FormSheet {...sheetProps} isDirty={fieldState.isDirty} onSubmit={submitName}>
+            <TextField
+                label={label}
+                characterLimit={characterLimit}
+                field={field}
+                fieldState={fieldState}
+                autoCapitalize="words"
+                returnKeyType="done"
+                onSubmitEditing={() => submitName()}
+            />
+        </FormSheet>
+    );
+}

@@ -1,0 +1,72 @@
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { i18n } from '@/locale/i18n';
+
+import { TextButton } from './buttons/text-button';
+import { HStack } from './primitives/stack';
+import { Text } from './primitives/text';
+
+const NOTICE_DURATION_MS = 3000;
+const ACTION_DURATION_MS = 7000;
+
+interface ToastAction {
+    label: string;
+    onPress: () => void;
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+    Toast.show({
+        type: 'notice',
+        text1: message,
+        props: { action },
+        visibilityTime: action ? ACTION_DURATION_MS : NOTICE_DURATION_MS,
+    });
+}
+
+export function showSaveError(): void {
+    showToast(i18n.t('common:saveFailed'));
+}
+
+function renderNotice({ text1, props, isVisible }: ToastConfigParams<{ action?: ToastAction }>) {
+    const { action } = props;
+
+    return (
+        <HStack role="alert" aria-hidden={!isVisible} gap={4} style={styles.notice}>
+            <Text variant="detailLabel" color="background" style={styles.message}>
+                {text1}
+            </Text>
+            {action && isVisible && (
+                <TextButton
+                    label={action.label}
+                    color="accentOnInverse"
+                    onPress={() => {
+                        Toast.hide();
+                        action.onPress();
+                    }}
+                />
+            )}
+        </HStack>
+    );
+}
+
+const toastConfig = { notice: renderNotice };
+
+export function ToastHost() {
+    const { theme, rt: runtime } = useUnistyles();
+
+    return (
+        <Toast config={toastConfig} type="notice" topOffset={runtime.insets.top + theme.space(2)} />
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    notice: {
+        // Leaves the header buttons on both sides free.
+        maxWidth: '66%',
+        paddingHorizontal: theme.space(4.5),
+        borderRadius: theme.radius.banner,
+        backgroundColor: theme.colors.text,
+    },
+    message: { paddingVertical: theme.space(3) },
+}));

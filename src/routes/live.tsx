@@ -1,0 +1,1 @@
+export { LiveSessionScreen as default } from '@/screens/live-session/live-session-screen';

@@ -1,0 +1,1 @@
+export { AddTechniquesScreen as default } from '@/screens/add-techniques/add-techniques-screen';

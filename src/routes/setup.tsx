@@ -1,0 +1,1 @@
+export { OnboardingReplayScreen as default } from '@/screens/onboarding/onboarding-screen';

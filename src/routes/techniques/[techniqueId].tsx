@@ -1,0 +1,1 @@
+export { TechniqueDetailScreen as default } from '@/screens/technique-detail/technique-detail-screen';

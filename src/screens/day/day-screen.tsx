@@ -1,0 +1,57 @@
+import dayjs from 'dayjs';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { SessionRow } from '@/components/attempts/session-row';
+import { Button } from '@/components/buttons/button';
+import { Card } from '@/components/layout/card';
+import { Screen } from '@/components/layout/screen';
+import { Text } from '@/components/primitives/text';
+import { MessageState } from '@/components/states/message-state';
+import { NotFoundScreen } from '@/components/states/missing-screen';
+import { QueryState } from '@/components/states/query-state';
+import type { DayKey } from '@/helpers/day-keys';
+import type { SessionOverview } from '@/hooks/data-types';
+import { useDaySessions } from '@/hooks/use-history';
+
+const dayKeySchema = z.iso.date();
+
+function Day({ dayKey }: { dayKey: DayKey }) {
+    const { t } = useTranslation(['screens', 'common']);
+    const sessionsQuery = useDaySessions(dayKey);
+
+    function renderSessions(sessions: SessionOverview[]) {
+        if (sessions.length === 0) {
+            return (
+                <MessageState
+                    illustration="emptyProgress"
+                    title={t('day.empty.title')}
+                    description={t('day.empty.description')}
+                >
+                    <Button label={t('common:goToToday')} onPress={() => router.dismissTo('/')} />
+                </MessageState>
+            );
+        }
+        return (
+            <Card hasRows>
+                {sessions.map((session) => (
+                    <SessionRow key={session.id} session={session} />
+                ))}
+            </Card>
+        );
+    }
+
+    return (
+        <Screen title={dayjs(dayKey).format('dddd')}>
+            <Text color="muted">{dayjs(dayKey).format('D MMMM YYYY')}</Text>
+            <QueryState query={sessionsQuery}>{renderSessions}</QueryState>
+        </Screen>
+    );
+}
+
+export function DayScreen() {
+    const dayKey = dayKeySchema.safeParse(useLocalSearchParams().dayKey).data;
+
+    return dayKey === undefined ? <NotFoundScreen /> : <Day dayKey={dayKey} />;
+}

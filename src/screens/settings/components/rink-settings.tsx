@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Speech from 'lucide-react-native/icons/speech';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useTranslation } from 'react-i18next';
+
+import { FEET } from '@/catalog/terms';
+import { SwitchRow } from '@/components/forms/switch-row';
+import { Icon } from '@/components/primitives/icon';
+import { useFlag } from '@/hooks/use-flag';
+import { useOnDeviceVoice } from '@/hooks/use-on-device-voice';
+import { usePairedSensors } from '@/hooks/use-sensors';
+
+import { SettingGroup, SettingRow } from './setting-rows';
+
+export function RinkSettings() {
+    const { t } = useTranslation('screens', { keyPrefix: 'settings' });
+    const sensors = usePairedSensors();
+    const [isSoundOn, setIsSoundOn] = useFlag('isSoundOn');
+    const [isSpeechOn, setIsSpeechOn] = useFlag('isSpeechOn');
+    const hasVoice = Boolean(useOnDeviceVoice().data);
+    const canSpeak = hasVoice && isSoundOn;
+
+    function describeSpeech() {
+        if (!hasVoice) {
+            return t('speechUnavailable');
+        }
+        return t(isSoundOn ? 'speechHint' : 'speechNeedsSound');
+    }
+
+    return (
+        <SettingGroup title={t('rink')}>
+            <SettingRow
+                icon={Bluetooth}
+                title={t('sensors')}
+                value={t('pairedCount', { count: FEET.filter((foot) => sensors[foot]).length })}
+                onPress={() => router.push('/sensors')}
+            />
+            <SwitchRow
+                title={t('sound')}
+                description={t('soundHint')}
+                leading={<Icon icon={Volume2} color="muted" />}
+                value={isSoundOn}
+                onChange={setIsSoundOn}
+            />
+            <SwitchRow
+                title={t('speech')}
+                description={describeSpeech()}
+                leading={<Icon icon={Speech} color="muted" />}
+                value={isSpeechOn && canSpeak}
+                isDisabled={!canSpeak}
+                onChange={setIsSpeechOn}
+            />
+        </SettingGroup>
+    );
+}
