@@ -8,7 +8,6 @@ const FLAG_SCHEMAS = {
     theme: z.catch(z.enum(['dark', 'light', 'system']), 'dark'),
     isSoundOn: z.catch(z.boolean(), true),
     isSpeechOn: z.catch(z.boolean(), false),
-    isHapticsOn: z.catch(z.boolean(), true),
 };
 
 export type Flags = { [Name in keyof typeof FLAG_SCHEMAS]: z.infer<(typeof FLAG_SCHEMAS)[Name]> };
