@@ -53,15 +53,13 @@ test('a write reports its cause when SQLite has already rolled back', async () =
 
 test('a row with a missing parent is refused', async () => {
     const write = database.write((executor) =>
-        executor
-            .insert(todoItems)
-            .values({
-                id: 'a',
-                dayKey: '2026-06-01',
-                techniqueId: 'axel',
-                targetAttempts: 1,
-                order: 0,
-            }),
+        executor.insert(todoItems).values({
+            id: 'a',
+            dayKey: '2026-06-01',
+            techniqueId: 'axel',
+            targetAttempts: 1,
+            order: 0,
+        }),
     );
 
     await expect(write).rejects.toMatchObject({

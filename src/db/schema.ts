@@ -18,7 +18,8 @@ import type {
     TechniqueId,
     UnitSystem,
 } from '@/catalog/terms';
-import type { Calibration, ElementFeatures, ElementMeasurements } from '@/motion/types';
+
+import type { StoredCalibration, StoredFeatures, StoredMeasurements } from './json-columns';
 
 /** The primary key of a table that holds at most one row. */
 export const SINGLETON_ID = 'default';
@@ -48,7 +49,7 @@ export const sensors = sqliteTable('sensors', {
     firmware: text('firmware'),
     batteryPct: integer('battery_pct'),
     lastSeenAtMs: integer('last_seen_at_ms'),
-    calibration: text('calibration', { mode: 'json' }).$type<Calibration>(),
+    calibration: text('calibration', { mode: 'json' }).$type<StoredCalibration>(),
 });
 
 /** A row means that the day's list was started, so the template is not copied into it again. */
@@ -143,8 +144,8 @@ export const attempts = sqliteTable(
         relabeled: integer('relabeled', { mode: 'boolean' }).notNull().default(false),
         // The large columns come last, so that reading the others touches no overflow page.
         feedback: text('feedback', { mode: 'json' }).$type<string[]>().notNull(),
-        measurements: text('measurements', { mode: 'json' }).$type<ElementMeasurements>().notNull(),
-        features: text('features', { mode: 'json' }).$type<ElementFeatures>().notNull(),
+        measurements: text('measurements', { mode: 'json' }).$type<StoredMeasurements>().notNull(),
+        features: text('features', { mode: 'json' }).$type<StoredFeatures>().notNull(),
     },
     (table) => [
         index('attempts_by_session').on(table.sessionId),
