@@ -15,13 +15,16 @@ import { startSessionService } from './session/session-service';
 export type AppServices = Awaited<ReturnType<typeof startServicesOn>>;
 
 /** Ignores iOS's `inactive`, in which the app keeps running behind a system overlay. */
-function subscribeToForeground(listener: () => void): Unsubscribe {
+function subscribeToAppState(onBackground: () => void, onForeground: () => void): Unsubscribe {
     let wasInBackground = AppState.currentState === 'background';
     const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'background') wasInBackground = true;
-        if (state !== 'active' || !wasInBackground) return;
-        wasInBackground = false;
-        listener();
+        if (state === 'background') {
+            wasInBackground = true;
+            onBackground();
+        } else if (state === 'active' && wasInBackground) {
+            wasInBackground = false;
+            onForeground();
+        }
     });
     return () => subscription.remove();
 }
@@ -42,12 +45,20 @@ async function startServicesOn(database: Database, platform: PlatformServices) {
         await sensors.stop();
         throw error;
     });
-    const unsubscribeFromForeground = subscribeToForeground(() => {
+
+    function handleBackground(): void {
+        // Without a session, 200 frames a second would only drain the phone and the sensors.
+        if (session.store.getState().liveSession === null) sensors.disconnectSensors();
+    }
+
+    function handleForeground(): void {
         // The session goes first: after a suspension the sensors' deadlines have passed as well,
         // and the suspension is the reason to show.
         void session.handleForeground();
         void sensors.handleForeground();
-    });
+    }
+
+    const unsubscribeFromAppState = subscribeToAppState(handleBackground, handleForeground);
 
     return {
         database,
@@ -63,7 +74,7 @@ async function startServicesOn(database: Database, platform: PlatformServices) {
             flags.clear();
         },
         async stop(): Promise<void> {
-            unsubscribeFromForeground();
+            unsubscribeFromAppState();
             await session.stop();
             await sensors.stop();
             await database.close();

@@ -14,9 +14,9 @@ export const RETRY_WINDOW_MS = 60_000;
 
 interface SupervisorOptions {
     sensorId: string;
-    link: SensorLink;
+    link: Pick<SensorLink, 'connect' | 'disconnect'>;
     clock: Clock;
-    onStatusChange: () => void;
+    onStatusChange: (status: SensorConnection) => void;
     onConnect: (info: SensorInfo) => void;
 }
 
@@ -113,6 +113,6 @@ export class ConnectionSupervisor {
     private setStatus(status: SensorConnection): void {
         if (status === this.status) return;
         this.status = status;
-        this.options.onStatusChange();
+        this.options.onStatusChange(status);
     }
 }

@@ -134,6 +134,10 @@ export async function startSensorManager({ database, link, clock }: SensorManage
         getCalibrations: () => registry.getCalibrations(),
         saveCalibration: (foot: Foot, calibration: Calibration) =>
             registry.saveCalibration(foot, calibration),
+        /** They reconnect at the next `handleForeground`. */
+        disconnectSensors(): void {
+            for (const { supervisor } of registry.entries.values()) void supervisor.disconnect();
+        },
         /** Android reports a changed permission only when asked. */
         handleForeground(): Promise<void> {
             checkDeadlines();

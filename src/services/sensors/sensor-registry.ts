@@ -15,11 +15,14 @@ import {
 import type { PairedSensor, PairedSensors, SensorStore } from '@/stores/sensor-store';
 
 import type { Clock } from '../platform-services';
+import { runOptional } from '../platform/promises';
 import { ConnectionSupervisor } from './connection-supervisor';
 import type { SensorLink } from './sensor-link';
 
 /** Cold cuts a battery's capacity, so the warning comes while a practice's worth is left. */
 const LOW_BATTERY_PCT = 20;
+/** A smaller rise is measurement noise, which would cause a render and a write at each check. */
+const MIN_BATTERY_RISE_PCT = 5;
 
 interface RegistryOptions {
     database: Database;
@@ -36,7 +39,7 @@ interface RegistryEntry {
 }
 
 type NewSensor = Pick<SavedSensor, 'id' | 'name' | 'foot' | 'firmware'>;
-type ReportedValues = Partial<Pick<SavedSensor, 'firmware' | 'batteryPct' | 'lastSeenAtMs'>>;
+type ReportedValues = Partial<Omit<SavedSensor, 'id' | 'name' | 'foot'>>;
 
 function toPairedSensor({ sensor, supervisor }: RegistryEntry): PairedSensor {
     const { id, name, foot, firmware, batteryPct, calibration } = sensor;
@@ -103,7 +106,9 @@ export class SensorRegistry {
     refreshBatteries(): void {
         for (const { sensor } of this.entries.values()) {
             const batteryPct = this.options.link.battery(sensor.id);
-            if (batteryPct !== null && batteryPct !== sensor.batteryPct) {
+            if (batteryPct === null) continue;
+            const risePct = batteryPct - (sensor.batteryPct ?? Infinity);
+            if (risePct < 0 || risePct >= MIN_BATTERY_RISE_PCT) {
                 this.recordValues(sensor.id, { batteryPct });
             }
         }
@@ -125,15 +130,14 @@ export class SensorRegistry {
      * For values that the sensor or the pipeline reports again at the next connection: they take
      * effect at once, and a failed write costs only their cached copy.
      */
-    private recordValues(
-        sensorId: string,
-        values: ReportedValues | Pick<SavedSensor, 'calibration'>,
-    ): void {
+    private recordValues(sensorId: string, values: ReportedValues): void {
         const entry = this.entries.get(sensorId);
         if (!entry) return;
         entry.sensor = { ...entry.sensor, ...values };
         this.publishSensors();
-        this.writeAndReload((database) => updateSensor(database, sensorId, values)).catch(() => {});
+        void runOptional(() =>
+            this.writeAndReload((database) => updateSensor(database, sensorId, values)),
+        );
     }
 
     private async replaceSensors(sensors: SavedSensor[]): Promise<void> {
@@ -157,12 +161,15 @@ export class SensorRegistry {
             sensorId,
             link,
             clock,
-            onStatusChange: () => this.publishSensors(),
-            onConnect: ({ firmware }) =>
-                this.recordValues(sensorId, {
-                    lastSeenAtMs: clock.getTimeMs(),
-                    ...(firmware !== null && { firmware }),
-                }),
+            onStatusChange: (status) => {
+                this.publishSensors();
+                if (status === 'connected' || status === 'reconnecting') {
+                    this.recordValues(sensorId, { lastSeenAtMs: clock.getTimeMs() });
+                }
+            },
+            onConnect: ({ firmware }) => {
+                if (firmware !== null) this.recordValues(sensorId, { firmware });
+            },
         });
     }
 

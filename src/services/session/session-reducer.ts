@@ -21,7 +21,7 @@ export interface SessionState {
     expectedSensorIds: string[];
     /** Every sensor that has sent frames to this session. */
     usedSensorIds: string[];
-    /** Set by `reconnect`: the session resumes when every expected sensor is sending. */
+    /** From `reconnect` until its retries end: resume when every expected sensor is sending. */
     isAwaitingSensors: boolean;
     uncalibratedFeet: readonly Foot[];
 }
@@ -105,10 +105,15 @@ function checkSensors(state: SessionState, { sensors }: SessionContext): Session
         expectedSensorIds: expectedSensors.map(({ id }) => id),
         usedSensorIds: [...new Set([...state.usedSensorIds, ...sendingIds])],
     };
-    const isSensorLost =
-        expectedSensors.length === 0 ||
-        expectedSensors.some(({ connection }) => connection === 'disconnected');
+    const isSensorLost = expectedSensors.length === 0 || haveRetriesEnded(next, sensors);
     return isSensorLost ? pause(next, 'checkSensors') : next;
+}
+
+function haveRetriesEnded(state: SessionState, sensors: SessionContext['sensors']): boolean {
+    return sensors.some(
+        ({ id, connection }) =>
+            connection === 'disconnected' && state.expectedSensorIds.includes(id),
+    );
 }
 
 export function listSilentFeet(state: SessionState, sensors: SessionContext['sensors']): Foot[] {
@@ -118,6 +123,7 @@ export function listSilentFeet(state: SessionState, sensors: SessionContext['sen
 }
 
 function resumeIfSensorsReturned(state: SessionState, context: SessionContext): SessionState {
+    if (haveRetriesEnded(state, context.sensors)) return { ...state, isAwaitingSensors: false };
     const haveSensorsReturned =
         context.sensors.some(isSending) && listSilentFeet(state, context.sensors).length === 0;
     return state.isAwaitingSensors && haveSensorsReturned ? resume(state, context) : state;

@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { createQueryClient } from '@/hooks/query-client';
+import { ServicesContext } from '@/hooks/use-services';
+import { startAppServices } from '@/services/app-services';
+
+import { createDevPlatform } from '../../dev/dev-platform';
+import { resetDatabases } from './expo-sqlite';
+import { resetStores } from './mmkv';
+import { advanceTime, pairSensors } from './session-harness';
+
+jest.mock('expo-sqlite', () => jest.requireActual('./expo-sqlite'));
+jest.mock('react-native-mmkv', () => jest.requireActual('./mmkv'));
+jest.mock('@/services/feedback/feedback-player', () => ({
+    createFeedbackPlayer: jest.requireActual('./session-harness').createFeedbackPlayerStub,
+}));
+
+/** The app's own services with both replay sensors paired, and providers for `renderHook`. */
+export async function startPairedApp() {
+    resetDatabases();
+    resetStores();
+    const addAppStateListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+    const devPlatform = createDevPlatform();
+    const services = await startAppServices(devPlatform.platform);
+    const setAppState: (state: AppStateStatus) => void = addAppStateListener.mock.calls[0][1];
+    await pairSensors(services.sensors);
+    const queryClient = createQueryClient({ onMutationError: jest.fn() });
+
+    function Providers({ children }: PropsWithChildren) {
+        return (
+            <ServicesContext value={services}>
+                <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+            </ServicesContext>
+        );
+    }
+
+    return { ...devPlatform, services, setAppState, wrapper: Providers };
+}
+
+/** `startPairedApp` with a running session that has finished its calibration. */
+export async function startAppSession() {
+    const app = await startPairedApp();
+    const sessionId = await app.services.session.actions.start();
+    await advanceTime(3_000);
+    return { ...app, sessionId };
+}
