@@ -1,5 +1,5 @@
 import { getTechnique } from '@/catalog/techniques';
-import type { Direction, TechniqueId } from '@/catalog/terms';
+import { type Direction, TECHNIQUE_IDS, type TechniqueId } from '@/catalog/terms';
 
 import { type ActivityId, UNCATALOGUED_MOVEMENT_IDS } from './activities/activities';
 import type { Phase } from './model/phase';
@@ -14,7 +14,7 @@ import {
 import { TYPICAL_SENSORS } from './sensors/conditions';
 import { DEFAULT_STANDSTILL_S, type RecordingOptions } from './simulate-element';
 import { createSkater, type Skater } from './skater';
-import { CHOREOGRAPHIES, getChoreography } from './techniques/choreographies';
+import { getChoreography } from './techniques/choreographies';
 
 const DEFAULT_FAULT_PROBABILITY = 0.3;
 /** Shares of the gaps between attempts. */
@@ -45,7 +45,7 @@ export interface PracticeStream extends GroundTruth {
 
 function* shuffleCatalog(random: Random): Generator<TechniqueId> {
     for (;;) {
-        const remainingIds = Object.keys(CHOREOGRAPHIES) as TechniqueId[];
+        const remainingIds = [...TECHNIQUE_IDS];
         while (remainingIds.length > 0) {
             yield* remainingIds.splice(random.integer(0, remainingIds.length - 1), 1);
         }

@@ -17,7 +17,9 @@ const CONTACT_HEIGHT_M = 0.008;
 /** The ice stops steering a blade gradually, over this much lift. */
 const RELEASE_HEIGHT_M = 0.04;
 /** Under this speed the direction of a blade's path is undefined, and steering fades out. */
-const MIN_STEERING_MPS = 0.12;
+const MIN_STEERING_MPS = 0.15;
+/** Likewise for a path at more than about 60° to the blade. */
+const MAX_STEERING_SLOPE = 1.8;
 /** Time constant of each of the two low-pass stages that give steering the inertia of a boot. */
 const STEERING_LAG_S = 0.015;
 /** Time constant with which a foot returns to its place after `bite` or `anchor` held it back. */
@@ -75,7 +77,9 @@ export class BootMotion {
         const side = FOOT_SIDES[this.foot];
         const noiseScale = this.skater.unsteadiness * frame.activity;
         const freeNoiseDeg =
-            FREE_FOOT_NOISE_DEG * noiseScale * getSmoothStep(values.liftM, FREE_FOOT_HEIGHT_M);
+            FREE_FOOT_NOISE_DEG *
+            this.skater.unsteadiness *
+            getSmoothStep(values.liftM, FREE_FOOT_HEIGHT_M);
         const liftM = values.liftM * this.skater.sizeScale + channels.totals.flightHeightM;
 
         const targetM = this.getTargetM(frame, values);
@@ -84,7 +88,9 @@ export class BootMotion {
             frame.headingDeg +
             side * values.turnoutDeg +
             freeNoiseDeg * this.getYawNoise(frame.timeS);
-        const tracking = values.tracking * (1 - getSmoothStep(liftM, RELEASE_HEIGHT_M));
+        // A skater at rest shuffles a foot sideways without turning it.
+        const tracking =
+            values.tracking * frame.activity * (1 - getSmoothStep(liftM, RELEASE_HEIGHT_M));
         const headingDeg =
             choreographedDeg + this.steer(targetVelocityMps, choreographedDeg, tracking);
         const velocityMps = this.holdBack(targetVelocityMps, headingDeg, values);
@@ -150,8 +156,10 @@ export class BootMotion {
             velocityMps.y,
             -headingDeg,
         );
-        // across / along, regularized so that it passes through 0 where the blade reverses.
-        const slope = (acrossMps * alongMps) / (alongMps ** 2 + MIN_STEERING_MPS ** 2);
+        // across / along, regularized so that it fades to 0 when the blade moves sideways or stops.
+        const slope =
+            (acrossMps * alongMps ** 3) /
+            (alongMps ** 4 + (acrossMps / MAX_STEERING_SLOPE) ** 4 + MIN_STEERING_MPS ** 4);
         const gain = 1 - Math.exp(-this.stepS / STEERING_LAG_S);
         const stagesDeg = this.steeringStagesDeg;
         stagesDeg[0] += gain * (tracking * getAngleDeg(slope) - stagesDeg[0]);

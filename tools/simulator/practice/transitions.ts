@@ -14,7 +14,7 @@ import { createStrokes } from '../techniques/stroking';
 const COASTING_MPS2 = 0.25;
 /** One more would make the strokes a set. */
 const MAX_PUSH_COUNT = 3;
-const SPEED_GAIN_PER_PUSH_MPS = 0.9;
+const SPEED_GAIN_PER_PUSH_MPS = 0.75;
 const SETTLE_S = 0.9;
 
 /** What the previous phases leave to the next movement. */

@@ -5,13 +5,15 @@ import { JUMP_CHOREOGRAPHIES } from '../jumps/jump-choreographies';
 import { BACKWARD_CROSSOVERS, FORWARD_CROSSOVERS } from './crossovers';
 import { EDGE_GLIDE } from './edge-glide';
 import { SLALOM } from './slalom';
-import { TWO_FOOT_SPIN, UPRIGHT_SPIN } from './spins';
+
 import { HOCKEY_STOP, SNOWPLOW_STOP, T_STOP } from './stops';
 import { FORWARD_STROKING } from './stroking';
 import { FORWARD_SWIZZLES } from './swizzles';
 import { MOHAWK, THREE_TURN, TWO_FOOT_TURN } from './turns';
+import { TWO_FOOT_SPIN } from './two-foot-spin';
+import { UPRIGHT_SPIN } from './upright-spin';
 
-export const CHOREOGRAPHIES: Partial<Record<TechniqueId, Choreography>> = {
+const CHOREOGRAPHIES: Record<TechniqueId, Choreography> = {
     forward_stroking: FORWARD_STROKING,
     forward_swizzles: FORWARD_SWIZZLES,
     slalom: SLALOM,
@@ -30,9 +32,5 @@ export const CHOREOGRAPHIES: Partial<Record<TechniqueId, Choreography>> = {
 };
 
 export function getChoreography(techniqueId: TechniqueId): Choreography {
-    const choreography = CHOREOGRAPHIES[techniqueId];
-    if (choreography === undefined) {
-        throw new RangeError(`techniqueId has no choreography, received ${techniqueId}`);
-    }
-    return choreography;
+    return CHOREOGRAPHIES[techniqueId];
 }

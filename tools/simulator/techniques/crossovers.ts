@@ -1,14 +1,17 @@
 import type { Choreography, ChoreographyContext, Movement, Travel } from '../choreography';
 import type { Phase } from '../model/phase';
+import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '../model/physics';
 import { SKATING_FOOT } from './foot-positions';
 import { drawSetStyle, markSets, SET_FAULT_IDS } from './set-phases';
 
-export interface CrossoverCycle {
+interface CrossoverCycle {
     periodS: number;
     speedMps: number;
     /** Size of the outer foot's push and of the inner foot's push under the body; 1 is full. */
     outerPush: number;
     underPush: number;
+    /** Scales the sideways travel of both pushes. A deep lean already uses up the legs' length. */
+    reach: number;
     /** Roll of a pushing foot on top of the lean. */
     pushEdgeDeg: number;
     toePushDeg: number;
@@ -18,10 +21,25 @@ export interface CrossoverCycle {
 
 /** Speed changes by this share between a push and the end of the step that follows it. */
 const SPEED_RIPPLE = 0.02;
+/** Spans neighbouring keyframes, so that a foot moves on one curve through a step. */
+const MIN_STEP_BLEND_S = 0.15;
+const STEP_BLEND_SHARE = 0.12;
+/** A cycle that covers less ice than this has narrower steps. */
+const FULL_REACH_CYCLE_M = 4.5;
+/** Both per unit of tan(lean): the pushes shorten, and the hips stay outside the lean axis. */
+const REACH_LOSS = 0.7;
+const HIP_SWAY_M = 0.16;
+
+function blendSteps(periodS: number, phases: Phase[]): Phase[] {
+    const blendS = Math.max(MIN_STEP_BLEND_S, STEP_BLEND_SHARE * periodS);
+    return phases.map((phase) => ({ ...phase, blendS }));
+}
 
 function createForwardCycle(cycle: CrossoverCycle): Phase[] {
     const { periodS, speedMps, outerPush, underPush, pushEdgeDeg, toePushDeg, crossLiftM } = cycle;
-    return [
+    const outerReach = cycle.reach * outerPush;
+    const underReach = cycle.reach * underPush;
+    return blendSteps(periodS, [
         {
             name: 'push',
             edges: ['LFO', 'RFI'],
@@ -30,7 +48,7 @@ function createForwardCycle(cycle: CrossoverCycle): Phase[] {
             left: { ...SKATING_FOOT, outM: 0.05, liftM: [0, 0, 0], tracking: 1 },
             right: {
                 forwardM: -0.2 * outerPush,
-                outM: 0.1 + 0.26 * outerPush,
+                outM: 0.1 + 0.26 * outerReach,
                 turnoutDeg: 24 * outerPush,
                 pitchDeg: [0, toePushDeg],
                 edgeDeg: pushEdgeDeg,
@@ -45,7 +63,7 @@ function createForwardCycle(cycle: CrossoverCycle): Phase[] {
             left: { forwardM: -0.08, outM: -0.03 },
             right: {
                 forwardM: [-0.2 * outerPush, 0.08, 0.27, 0.24],
-                outM: [0.12 + 0.3 * outerPush, 0.25, 0.04, -0.11],
+                outM: [0.12 + 0.3 * outerReach, 0.12 + 0.14 * outerReach, 0.04, -0.11],
                 liftM: [0.7 * crossLiftM, crossLiftM, crossLiftM, 0.025],
                 turnoutDeg: [28 * outerPush, 12 * outerPush, -6 * outerPush, -8 * outerPush],
                 pitchDeg: [Math.max(toePushDeg, 12 * outerPush), 6, -4, 0],
@@ -59,8 +77,8 @@ function createForwardCycle(cycle: CrossoverCycle): Phase[] {
             durationS: 0.2 * periodS,
             speedMps: speedMps * (1 + SPEED_RIPPLE),
             left: {
-                forwardM: -0.12 - 0.16 * underPush,
-                outM: -0.03 - 0.27 * underPush,
+                forwardM: -0.12 - 0.16 * underReach,
+                outM: -0.03 - 0.27 * underReach,
                 turnoutDeg: -22 * underPush,
                 pitchDeg: [0, toePushDeg],
                 edgeDeg: -pushEdgeDeg * underPush,
@@ -74,8 +92,8 @@ function createForwardCycle(cycle: CrossoverCycle): Phase[] {
             durationS: 0.26 * periodS,
             speedMps: speedMps * (1 - SPEED_RIPPLE),
             left: {
-                forwardM: [-0.2 - 0.16 * underPush, -0.27, -0.02],
-                outM: [-0.03 - 0.3 * underPush, 0, 0.1],
+                forwardM: [-0.2 - 0.16 * underReach, -0.27, -0.02],
+                outM: [-0.03 - 0.3 * underReach, 0, 0.1],
                 liftM: [0.06, 0.07, 0.025],
                 turnoutDeg: [-24 * underPush, -6 * underPush, 6 * underPush],
                 pitchDeg: [Math.max(toePushDeg, 18 * underPush), 14, 0],
@@ -84,20 +102,25 @@ function createForwardCycle(cycle: CrossoverCycle): Phase[] {
             },
             right: { forwardM: 0, outM: 0.08 },
         },
-    ];
+    ]);
 }
 
 export function createBackwardCycle(cycle: CrossoverCycle): Phase[] {
     const { periodS, speedMps, outerPush, underPush, pushEdgeDeg, crossLiftM } = cycle;
-    const reachM = 0.1 + 0.16 * underPush;
-    return [
+    const underReach = cycle.reach * underPush;
+    const stepInM = 0.1 + 0.16 * underPush;
+    return blendSteps(periodS, [
         {
             name: 'push',
             edges: ['RBO', 'LBI'],
             durationS: 0.24 * periodS,
             speedMps: speedMps * (1 + SPEED_RIPPLE),
-            left: { forwardM: 0.16, outM: 0.1 + 0.28 * outerPush, edgeDeg: pushEdgeDeg },
-            right: { ...SKATING_FOOT, outM: 0.6 * reachM, liftM: [0, 0, 0], tracking: 1 },
+            left: {
+                forwardM: 0.16,
+                outM: 0.1 + 0.28 * cycle.reach * outerPush,
+                edgeDeg: pushEdgeDeg,
+            },
+            right: { ...SKATING_FOOT, outM: 0.6 * stepInM, liftM: [0, 0, 0], tracking: 1 },
         },
         {
             name: 'cross in front',
@@ -121,7 +144,7 @@ export function createBackwardCycle(cycle: CrossoverCycle): Phase[] {
             left: { forwardM: 0.14, outM: -0.06 },
             right: {
                 forwardM: -0.14,
-                outM: -0.05 - 0.27 * underPush,
+                outM: -0.05 - 0.27 * underReach,
                 turnoutDeg: 20 * underPush,
                 pitchDeg: [0, cycle.toePushDeg],
                 edgeDeg: -pushEdgeDeg * underPush,
@@ -136,7 +159,7 @@ export function createBackwardCycle(cycle: CrossoverCycle): Phase[] {
             left: { forwardM: 0.06, outM: 0.08 },
             right: {
                 forwardM: [-0.2, -0.26, -0.1],
-                outM: [-0.05 - 0.29 * underPush, 0, reachM],
+                outM: [-0.05 - 0.29 * underReach, 0, stepInM],
                 liftM: [0.06, 0.07, 0.025],
                 turnoutDeg: [22 * underPush, 10 * underPush, 4 * underPush],
                 pitchDeg: [Math.max(cycle.toePushDeg, 12), 14, 4],
@@ -144,7 +167,7 @@ export function createBackwardCycle(cycle: CrossoverCycle): Phase[] {
                 tracking: [0, 0, 0],
             },
         },
-    ];
+    ]);
 }
 
 function createCrossovers(context: ChoreographyContext, travel: Travel): Movement {
@@ -163,12 +186,15 @@ function createCrossovers(context: ChoreographyContext, travel: Travel): Movemen
     // Lean is proportional to speed times turn rate, so a shallow edge reduces both.
     const circleScale = Math.sqrt(edgeScale);
 
+    const leanSlope = (speedMps * curveDps * RADIANS_PER_DEGREE) / GRAVITY_MPS2;
+
     const repetitions = periodScales.map((periodScale) =>
         (isForward ? createForwardCycle : createBackwardCycle)({
             periodS: periodS * periodScale,
             speedMps: speedMps * circleScale,
             outerPush: push * swingScales.right,
             underPush: push * underShare * swingScales.left,
+            reach: Math.min(1 - REACH_LOSS * leanSlope, (speedMps * periodS) / FULL_REACH_CYCLE_M),
             pushEdgeDeg: pushEdgeDeg * edgeScale,
             toePushDeg,
             crossLiftM: isCrossingFootLifted ? liftM : 0,
@@ -179,6 +205,7 @@ function createCrossovers(context: ChoreographyContext, travel: Travel): Movemen
         edges: isForward ? ['LFO', 'RFI'] : ['RBO', 'LBI'],
         durationS: 0.8,
         curveDps: curveDps * circleScale,
+        swayM: (isForward ? -1 : 1) * HIP_SWAY_M * leanSlope * edgeScale,
         hipHeightM,
     };
     return {

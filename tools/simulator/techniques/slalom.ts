@@ -46,18 +46,32 @@ export const SLALOM: Choreography = {
                     curveDps: depths.map(
                         (depth) => (side * depth * Math.PI * swingDeg) / timing.durationS,
                     ),
-                    leanGain: depths.map(() => leanGain),
+
                     hipHeightM: depths.map((depth) => 0.93 - KNEE_BEND_M * depth ** 2),
                     left: {
-                        outM,
                         forwardM: depths.map((depth) => side * LEAD_M * depth),
                         turnoutDeg: headingsDeg.map((headingDeg) => -leftLagShare * headingDeg),
-                        tracking: leftLagShare === 0 ? 1 : [0, 0, 0],
                     },
-                    right: { outM, forwardM: depths.map((depth) => -side * LEAD_M * depth) },
+                    right: { forwardM: depths.map((depth) => -side * LEAD_M * depth) },
                 },
             ];
         });
-        return { entryTravel: 'forward', entrySpeedMps: speedMps, phases: markSets(repetitions) };
+        const entry: Phase = {
+            name: 'glide',
+            edges: ['LF', 'RF'],
+            durationS: 0.6,
+            leanGain,
+            left: {
+                outM,
+                turnoutDeg: leftLagShare * swingDeg,
+                tracking: leftLagShare === 0 ? 1 : 0,
+            },
+            right: { outM },
+        };
+        return {
+            entryTravel: 'forward',
+            entrySpeedMps: speedMps,
+            phases: [entry, ...markSets(repetitions)],
+        };
     },
 };

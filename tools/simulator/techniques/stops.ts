@@ -58,7 +58,12 @@ function createBraking(
 
 /** The body leans by the mean braking: it is too slow to follow a blade that grabs. */
 function createStop(braking: Braking, variant: string, entry: Phase, stop: Phase[]): Movement {
-    const stand: Phase = { name: 'stand', durationS: 0.6, leanForwardDeg: 0, hipHeightM: 0.92 };
+    const stand: Phase = {
+        name: 'stand',
+        durationS: 0.6,
+        leanForwardDeg: [0, 0],
+        hipHeightM: 0.92,
+    };
     return {
         entryTravel: 'forward',
         entrySpeedMps: braking.speedMps,
@@ -200,7 +205,7 @@ export const HOCKEY_STOP: Choreography = {
                 {
                     name: 'skid',
                     ...braking.skid,
-                    leanForwardDeg: [leanDeg, leanDeg, leanDeg, 0.75 * leanDeg],
+                    leanForwardDeg: [leanDeg, leanDeg, leanDeg, 0.55 * leanDeg],
                     hipHeightM: [0.82, 0.8, 0.8, 0.83],
                 },
             ],

@@ -8,10 +8,16 @@ import { drawSetStyle, markSets, SET_FAULT_IDS } from './set-phases';
 const MAX_GLIDE_CURVE_DPS = 22;
 /** Speed that friction takes between two pushes, and that the next push restores. */
 const GLIDE_LOSS_MPS = 0.15;
-const MAX_SPEED_GAIN_MPS = 1.2;
+/** Under this speed the pushing blade is set at an angle, as it has no path to follow. */
+const STANDING_START_MPS = 1.2;
+/** A leg reverses over about twice this time, however short the glide between two pushes is. */
+const STROKE_BLEND_S = 0.16;
 
 interface Stroke {
     periodS: number;
+    pushS: number;
+    /** 1 carves the push; a lower value lets the blade slip as it turns out. */
+    pushTracking: number;
     speedMps: number;
     /** Turn rate of the path on the gliding foot. */
     curveDps: number;
@@ -21,16 +27,17 @@ interface Stroke {
     pushEdgeDeg: number;
     toePushDeg: number;
     hipHeightM: number;
+    isStandingStart: boolean;
 }
 
 /** The right foot pushes, and the left foot glides. */
 function createStroke(stroke: Stroke): Phase[] {
     const { periodS, speedMps, extension, turnoutDeg, pushEdgeDeg, hipHeightM } = stroke;
-    const pushS = Math.min(0.55, 0.4 * periodS);
+    const pushS = Math.min(stroke.pushS, 0.4 * periodS);
     const extendS = Math.min(0.25, 0.2 * periodS);
     const gatherS = Math.min(0.6, 0.35 * periodS);
     const widthM = 0.1 + 0.4 * extension;
-    return [
+    const phases: Phase[] = [
         {
             name: 'push',
             edges: ['LFO', 'RFI'],
@@ -38,14 +45,16 @@ function createStroke(stroke: Stroke): Phase[] {
             speedMps,
             curveDps: stroke.curveDps,
             hipHeightM: hipHeightM - 0.03,
-            left: { ...SKATING_FOOT, outM: 0.02, liftM: [0, 0, 0] },
+            left: { ...SKATING_FOOT, outM: 0.02, liftM: [0, 0, 0], tracking: 1 },
             right: {
                 forwardM: -0.25 * extension,
                 outM: widthM - 0.08 * extension,
                 turnoutDeg: 0.75 * turnoutDeg,
                 pitchDeg: [0, stroke.toePushDeg],
                 edgeDeg: pushEdgeDeg,
-                tracking: [1, 0.4],
+                tracking: stroke.isStandingStart
+                    ? 0
+                    : [stroke.pushTracking, 0.4 * stroke.pushTracking],
             },
         },
         {
@@ -78,6 +87,15 @@ function createStroke(stroke: Stroke): Phase[] {
             right: { ...SKATING_FOOT, outM: 0.04, liftM: 0.03 },
         },
     ];
+    if (stroke.isStandingStart) {
+        phases.unshift({
+            name: 'turn the foot out',
+            durationS: 0.35,
+            left: { outM: 0.06, tracking: [0, 0] },
+            right: { turnoutDeg: 0.6 * turnoutDeg, tracking: [0, 0] },
+        });
+    }
+    return phases.map((phase) => ({ ...phase, blendS: STROKE_BLEND_S }));
 }
 
 /** Alternating strokes that take the skater from `startMps` towards `targetMps`. */
@@ -95,16 +113,22 @@ export function createStrokes(
     const pushEdgeDeg = vary.byLevel([10, 20], [28, 42]);
     const glideEdgeDeg = vary.byLevel([0, 4], [4, 13]);
     const hipHeightM = vary.byLevel([0.9, 0.95], [0.85, 0.9]);
+    const usualGainMps = vary.byLevel([0.5, 0.7], [1, 1.4]);
+    const pushS = vary.byLevel([0.35, 0.55], [0.2, 0.45]);
+    const pushTracking = vary.between(0.3, 1);
     const lapCurveDps = vary.between(-5, 5);
     const { periodScales, swingScales, edgeScale, toePushDeg } = drawSetStyle(context);
     const glideCurveDps = Math.min(MAX_GLIDE_CURVE_DPS, getCurveDps(glideEdgeDeg, targetMps));
-    const gainMps = Math.max(MAX_SPEED_GAIN_MPS, (targetMps - startMps) / periodScales.length);
+    const gainMps = Math.max(usualGainMps, (targetMps - startMps) / periodScales.length);
 
     return periodScales.map((periodScale, index) => {
         const isRightPush = index % 2 === 0;
+        const isAccelerating = startMps + index * gainMps < targetMps;
         const swingScale = isRightPush ? swingScales.right : swingScales.left;
         const phases = createStroke({
             periodS: periodScale * (isPowerStroking ? powerPeriodS : glidingPeriodS),
+            pushS: isAccelerating ? 2 * pushS : pushS,
+            pushTracking,
             speedMps: Math.min(targetMps, startMps + (index + 1) * gainMps) + GLIDE_LOSS_MPS,
             curveDps: edgeScale * glideCurveDps + (isRightPush ? lapCurveDps : -lapCurveDps),
             extension: extension * swingScale,
@@ -112,6 +136,7 @@ export function createStrokes(
             pushEdgeDeg: edgeScale * (pushEdgeDeg - glideEdgeDeg / 2),
             toePushDeg,
             hipHeightM,
+            isStandingStart: index === 0 && startMps < STANDING_START_MPS,
         });
         return isRightPush ? phases : phases.map(mirrorPhase);
     });

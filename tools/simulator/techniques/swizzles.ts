@@ -3,6 +3,7 @@ import type { Foot } from '@/catalog/terms';
 import type { Choreography, ChoreographyContext, Movement, Travel } from '../choreography';
 import { createCurveSampler, type Phase } from '../model/phase';
 import { getSlope } from '../model/physics';
+import { moveBothFeet } from './foot-positions';
 import { drawSetStyle, markSets, SET_FAULT_IDS } from './set-phases';
 
 /** Distance of each foot from the midline where the feet meet, and its largest travel from there. */
@@ -52,7 +53,16 @@ export function createSwizzles(context: ChoreographyContext, travel: Travel): Mo
         createHalf('toes out', periodScale, 0),
         createHalf('toes in', periodScale, Math.PI),
     ]);
-    return { entryTravel: travel, entrySpeedMps: speedMps, phases: markSets(repetitions) };
+    const entry: Phase = {
+        name: 'heels together',
+        durationS: 0.5,
+        ...moveBothFeet({ outM: CLOSED_OUT_M }),
+    };
+    return {
+        entryTravel: travel,
+        entrySpeedMps: speedMps,
+        phases: [entry, ...markSets(repetitions)],
+    };
 }
 
 export const FORWARD_SWIZZLES: Choreography = {

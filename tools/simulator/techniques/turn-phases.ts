@@ -4,7 +4,7 @@ import type { EdgeCode, Phase } from '../model/phase';
 import { FREE_FOOT_AT_HEEL, type FootPosition, SKATING_FOOT } from './foot-positions';
 
 /** A real blade both carves the cusp and skids through it. */
-const CUSP_BITE = 0.55;
+const CUSP_BITE = 0.8;
 /** Turns are made on the ball of the foot. */
 const CUSP_PITCH_DEG = 4;
 /** Each foot turns this far in the fastest phase of a step. */

@@ -1,7 +1,6 @@
 import type { Choreography, ChoreographyContext } from '../choreography';
-import { FAULT_OSCILLATION_DEG, type FaultId } from '../faults';
-import { markElement, mirrorPhase, type Phase, sampleKeyframes } from '../model/phase';
-import { getCurveDps, getSmoothStep, wrapDegrees } from '../model/physics';
+import { markElement, mirrorPhase, type Phase } from '../model/phase';
+import { getCurveDps, wrapDegrees } from '../model/physics';
 import { createBackwardCycle } from './crossovers';
 import {
     drawExtension,
@@ -9,103 +8,13 @@ import {
     FREE_FOOT_BEHIND,
     FREE_FOOT_IN_FRONT,
     lowerFreeFoot,
-    moveBothFeet,
     SKATING_FOOT,
 } from './foot-positions';
+import { createSpinPhase, SPIN_FAULT_IDS } from './spin-phase';
 import { createStepForward } from './turn-phases';
 
-const SPIN_FAULT_IDS: readonly FaultId[] = ['wobble', 'rocking', 'stalling', 'slow_spin'];
-const SLOW_SPIN_SCALE = 0.7;
-/** Just over the two revolutions that separate a spin from a turn. */
-const MIN_REVOLUTION_COUNT = 2.15;
-/** Share of the peak rate that a stalling spin loses by its end. */
-const STALLING_DECAY = 0.8;
-const RATE_KEYFRAME_COUNT = 24;
-const SPIN_BLEND_S = 0.3;
-/** The upright spin's entry three-turn, which counts towards its revolutions. */
+/** The entry three-turn, which counts towards its revolutions. */
 const HOOK_DEG = 180;
-
-interface Rotation {
-    revolutionCount: number;
-    peakDps: number;
-    /** Share of the peak rate with which the spin starts, before the limbs are drawn in. */
-    initialShare: number;
-}
-
-/** The channels of the sustained rotation. `entryDeg` was already turned before it. */
-function createSpinPhase(context: ChoreographyContext, rotation: Rotation, entryDeg: number) {
-    const { vary, faultId } = context;
-    const rateScale = faultId === 'slow_spin' ? SLOW_SPIN_SCALE : 1;
-    const revolutionCount =
-        context.revolutionCount ??
-        Math.max(MIN_REVOLUTION_COUNT, rateScale * rotation.revolutionCount);
-    const usualDecay = vary.byLevel([0.1, 0.3], [0.05, 0.2]);
-    const isStalling = faultId === 'stalling';
-    const initialShare = isStalling ? 1 : rotation.initialShare;
-    const shares = sampleKeyframes(
-        RATE_KEYFRAME_COUNT,
-        (progress) =>
-            (initialShare + (1 - initialShare) * getSmoothStep(progress, 0.5)) *
-            (1 - (isStalling ? STALLING_DECAY * progress : usualDecay * progress ** 2)),
-    );
-    const shareSum = shares.reduce((sum, share) => sum + share);
-    const totalDeg = 360 * revolutionCount - entryDeg;
-    const meanDps = (rateScale * rotation.peakDps * shareSum) / RATE_KEYFRAME_COUNT;
-    const getOscillation = (id: FaultId) =>
-        sampleKeyframes(8, (progress) =>
-            faultId === id && progress < 1 ? FAULT_OSCILLATION_DEG : 0,
-        );
-    const phase: Phase = {
-        name: 'spin',
-        durationS: totalDeg / meanDps,
-        blendS: SPIN_BLEND_S,
-        turnDeg: shares.map((share) => (totalDeg * share) / shareSum),
-        wobbleDeg: getOscillation('wobble'),
-        rockingDeg: getOscillation('rocking'),
-    };
-    return { phase, revolutionCount };
-}
-
-export const TWO_FOOT_SPIN: Choreography = {
-    hasDirection: true,
-    faultIds: SPIN_FAULT_IDS,
-    build(context) {
-        const { vary } = context;
-        const rotation = {
-            revolutionCount: vary.byLevel([2, 4], [6, 10]),
-            peakDps: vary.byLevel([270, 470], [570, 920]),
-            initialShare: vary.byLevel([0.8, 1], [0.6, 0.85]),
-        };
-        const outM = vary.between(0.1, 0.17);
-        const edgeDeg = vary.between(0, 8);
-        const windUpDeg = vary.between(5, 25);
-        const { phase, revolutionCount } = createSpinPhase(context, rotation, 0);
-        const windUp: Phase = {
-            name: 'wind up',
-            durationS: 0.8,
-            turnDeg: -windUpDeg,
-            hipHeightM: 0.85,
-            ...moveBothFeet({ outM: outM + 0.05, turnoutDeg: -6, edgeDeg, tracking: 0 }),
-        };
-        const spin: Phase = {
-            ...phase,
-            edges: ['LBI', 'RFI'],
-            hipHeightM: [0.93, 0.95, 0.95, 0.93],
-            // The left foot spins on its ball and the right foot nearer its heel.
-            left: { outM: [outM, outM, outM], pitchDeg: [2, 2, 2] },
-            right: { outM: [outM, outM, outM], pitchDeg: [-1, -1, -1] },
-        };
-        return {
-            entryTravel: 'forward',
-            entrySpeedMps: 0,
-            phases: [
-                windUp,
-                ...markElement({ revolutionCount }, [spin]),
-                { name: 'check', durationS: 0.7, hipHeightM: 0.88 },
-            ],
-        };
-    },
-};
 
 /** Clockwise backward crossovers, a wound-up RBI edge, and a step into the circle onto LFO. */
 function createBackwardEntry({ vary }: ChoreographyContext, speedMps: number): Phase[] {
@@ -114,6 +23,7 @@ function createBackwardEntry({ vary }: ChoreographyContext, speedMps: number): P
         speedMps,
         outerPush: 0.8,
         underPush: 0.8,
+        reach: 0.9,
         pushEdgeDeg: 6,
         toePushDeg: 0,
         crossLiftM: 0,
@@ -167,7 +77,7 @@ export const UPRIGHT_SPIN: Choreography = {
         const rotation = {
             revolutionCount: vary.byLevel([3, 4], [10, 25]),
             peakDps: vary.byLevel([380, 620], [1050, 1650]),
-            initialShare: vary.byLevel([0.8, 1], [0.5, 0.7]),
+            initialShare: vary.byLevel([0.8, 1], [0.35, 0.55]),
         };
         const speedMps = vary.byLevel([1, 1.5], [2, 3]);
         const entryLeanDeg = vary.byLevel([10, 15], [20, 35]);
@@ -198,12 +108,13 @@ export const UPRIGHT_SPIN: Choreography = {
             curveDps: 0,
             leanGain: 0.4,
             hipHeightM: 0.87,
-            left: { forwardM: -0.03, outM: 0.02, pitchDeg: 3, edgeDeg },
+            left: { forwardM: -0.05, outM: 0.02, pitchDeg: 3, edgeDeg },
             right: {
                 forwardM: -0.05,
                 outM: 0.2 + 0.35 * extension,
                 liftM: 0.1 + 0.12 * extension,
                 pitchDeg: 15,
+                tracking: 0,
             },
         };
         const spin: Phase = {
@@ -213,8 +124,8 @@ export const UPRIGHT_SPIN: Choreography = {
             travelTurnDeg: [0, wrapDegrees(360 * revolutionCount - 180), 0],
             hipHeightM: [0.94, 0.96, 0.96, 0.96, 0.9],
             right: {
-                forwardM: [FREE_FOOT_IN_FRONT.forwardM * extension, 0.12, 0.1, 0.08, 0.03],
-                outM: [0.1 + 0.2 * extension, 0.08, 0.06, 0.07, 0.12],
+                forwardM: [FREE_FOOT_IN_FRONT.forwardM * extension * 0.7, 0.05, 0.03, 0.02, 0],
+                outM: [0.1 + 0.15 * extension, 0.09, 0.08, 0.08, 0.11],
                 liftM: [kneeLiftM, kneeLiftM, 0.8 * kneeLiftM, 0.5 * kneeLiftM, 0.05],
                 turnoutDeg: [25, 20, 15, 10, 0],
                 pitchDeg: [10, freePitchDeg, freePitchDeg, freePitchDeg, 8],
@@ -229,7 +140,7 @@ export const UPRIGHT_SPIN: Choreography = {
                 curveDps: 55,
                 hipHeightM: 0.86,
                 left: { forwardM: 0.1, outM: 0.28, liftM: [0, 0, 0.04], pitchDeg: 0 },
-                right: { ...SKATING_FOOT, liftM: [0, 0, 0], pitchDeg: [0, 0], tracking: 0 },
+                right: { ...SKATING_FOOT, liftM: [0, 0, 0], pitchDeg: [0, 0] },
             },
             {
                 name: 'exit edge',
