@@ -12,7 +12,6 @@ import {
 import { createDecimator } from './signals/decimator';
 import { createBootBuffers, type BootBuffers } from './signals/motion-signals';
 import { createResampler } from './signals/resampler';
-import { rotateHistory } from './signals/rotate-history';
 import { createRingBuffer, SLOW_STEP_MS } from './signals/signal';
 import type { Calibration, SensorFrame, Vector3 } from './types';
 
@@ -59,7 +58,6 @@ export function createBootTracker(options: BootTrackerOptions): BootTracker {
     let convertFrame = createFrameConverter(axes, initial.gyroBiasDps);
     let filter = createOrientationFilter([0, 0, 1], IN_MOTION);
     let frameMs = 0;
-    let gridMs = 0;
     let uncheckedStepMs = 0;
 
     function restartFilter(upAxis: Vector3, uncertainty: Uncertainty): void {
@@ -77,14 +75,11 @@ export function createBootTracker(options: BootTrackerOptions): BootTracker {
             options.onStillness?.(calibration);
             return;
         }
-        const rotateVector = (vector: Vector3) =>
-            rotateToBoot(axes, rotateToSensor(previousAxes, vector));
-        rotateHistory(buffers, gridMs, rotateVector);
-        restartFilter(rotateVector(getUpAxis(filter.getQuaternion())), IN_MOTION);
+        const upAxis = rotateToSensor(previousAxes, getUpAxis(filter.getQuaternion()));
+        restartFilter(rotateToBoot(axes, upAxis), IN_MOTION);
     }
 
     function handleGridSample(sample: InertialSample, timeMs: number): void {
-        gridMs = timeMs;
         decimator.addSample(sample);
         if (timeMs % SLOW_STEP_MS !== 0) return;
         decimator.writeStep(timeMs, filter.getQuaternion(), timeMs - frameMs);

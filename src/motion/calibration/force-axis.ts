@@ -1,58 +1,33 @@
-import type { BootBuffers } from '../signals/motion-signals';
-import { SLOW_STEP_MS } from '../signals/signal';
+/**
+ * A balanced skater's force runs along the boot's z axis, whatever the lean. A free foot hangs at
+ * every angle, so the commonest direction is the estimate and the mean would be biased.
+ */
 import type { Vector3 } from '../types';
-import { getAngleDeg, normalizeVector } from './vectors';
+import { RADIANS_PER_DEGREE } from '../units';
+import { addScaled, getDotProduct, normalizeVector } from './vectors';
 
-/** Slower boots may be resting in any position; faster ones are off the ice. */
-const MIN_SKATING_RATE_DPS = 15;
-const MAX_SKATING_RATE_DPS = 200;
+/** Forces within this angle of an axis support it. */
+const SUPPORT_COSINE = Math.cos(6 * RADIANS_PER_DEGREE);
+/** With this share of the best axis's support, z is right; below the second it is wrong. */
+const CONFIRMING_SUPPORT_RATIO = 0.7;
+const REFUTING_SUPPORT_RATIO = 0.15;
 
-export interface ForceAxisCheck {
-    /** Time of skating that one estimate averages. */
-    durationMs: number;
-    /** The estimate replaces the up axis only if they differ by more than this. */
-    toleranceDeg: number;
+export type ForceAxisVerdict =
+    { kind: 'confirmed' } | { kind: 'undecided' } | { kind: 'refuted'; forceAxis: Vector3 };
+
+function listSupport(directions: Vector3[], axis: Vector3): Vector3[] {
+    return directions.filter((direction) => getDotProduct(direction, axis) > SUPPORT_COSINE);
 }
 
-interface ForceAxisResult {
-    /** Unit vector in boot axes. */
-    forceAxis: Vector3;
-    isWithinTolerance: boolean;
-}
-
-export interface ForceAxisEstimator {
-    /** Returns a result when the step at `timeMs` completes `check.durationMs` of skating. */
-    addStep(timeMs: number, check: ForceAxisCheck): ForceAxisResult | null;
-    reset(): void;
-}
-
-/** A balanced skater's force runs along the boot's z axis, whatever the lean. */
-export function createForceAxisEstimator(buffers: BootBuffers): ForceAxisEstimator {
-    const indexMask = buffers.rotationDps.length - 1;
-    let sumX = 0;
-    let sumY = 0;
-    let sumZ = 0;
-    let skatingMs = 0;
-
-    function reset(): void {
-        sumX = sumY = sumZ = skatingMs = 0;
-    }
-
-    function addStep(timeMs: number, check: ForceAxisCheck): ForceAxisResult | null {
-        const index = (timeMs / SLOW_STEP_MS) & indexMask;
-        const rateDps = buffers.rotationDps[index];
-        if (rateDps < MIN_SKATING_RATE_DPS || rateDps > MAX_SKATING_RATE_DPS) return null;
-        sumX += buffers.forceXG[index];
-        sumY += buffers.forceYG[index];
-        sumZ += buffers.forceZG[index];
-        skatingMs += SLOW_STEP_MS;
-        if (skatingMs < check.durationMs) return null;
-
-        const forceAxis: Vector3 = [sumX, sumY, sumZ];
-        reset();
-        const isWithinTolerance = getAngleDeg(forceAxis, [0, 0, 1]) <= check.toleranceDeg;
-        return { forceAxis: normalizeVector(forceAxis), isWithinTolerance };
-    }
-
-    return { addStep, reset };
+/** Judges the boot's z axis by `forces`, which were sampled in boot axes while skating. */
+export function checkForceAxis(forces: Vector3[]): ForceAxisVerdict {
+    const directions = forces.map(normalizeVector);
+    const bestSupport = directions
+        .map((axis) => listSupport(directions, axis))
+        .reduce((best, support) => (support.length > best.length ? support : best));
+    const supportRatio = listSupport(directions, [0, 0, 1]).length / bestSupport.length;
+    if (supportRatio >= CONFIRMING_SUPPORT_RATIO) return { kind: 'confirmed' };
+    if (!(supportRatio < REFUTING_SUPPORT_RATIO)) return { kind: 'undecided' };
+    const sum = bestSupport.reduce((total, direction) => addScaled(total, direction, 1));
+    return { kind: 'refuted', forceAxis: normalizeVector(sum) };
 }

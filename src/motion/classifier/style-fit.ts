@@ -6,9 +6,9 @@ import type { Quantities } from '../elements/element-family';
 const DEGREES_OF_FREEDOM = 4;
 /** A feature that a style never has counts as this many standard deviations off. */
 const ABSENT_FEATURE_DEVIATION = 2;
-/** Typicality is one half at this mean cost per feature; a member of the style has about 0.5. */
-const HALF_TYPICAL_COST = 1.9;
-const TYPICALITY_STEEPNESS = 6;
+/** Typicality is one half at this RMS deviation; a member of the style has about 0.7. */
+const HALF_TYPICAL_DEVIATION = 2;
+const TYPICALITY_STEEPNESS = 7;
 
 export interface StyleFit {
     /** Negative log likelihood, up to a constant that all styles share. */
@@ -27,22 +27,20 @@ export function fitStyle(
     style: ProfileStyle,
     minSpreads: Quantities,
 ): StyleFit {
-    let deviationCost = 0;
-    let spreadProduct = 1;
+    let cost = 0;
+    let squaredSum = 0;
     let featureCount = 0;
     for (const name in values) {
-        featureCount++;
         const distribution = style[name];
-        if (!distribution) {
-            deviationCost += getDeviationCost(ABSENT_FEATURE_DEVIATION);
-            continue;
-        }
-        deviationCost += getDeviationCost((values[name] - distribution[0]) / distribution[1]);
-        spreadProduct *= distribution[1] / (minSpreads[name] ?? distribution[1]);
+        const deviation = distribution
+            ? (values[name] - distribution[0]) / distribution[1]
+            : ABSENT_FEATURE_DEVIATION;
+        cost += getDeviationCost(deviation);
+        if (distribution) cost += Math.log(distribution[1] / (minSpreads[name] ?? distribution[1]));
+        squaredSum += deviation * deviation;
+        featureCount++;
     }
-    const meanCost = featureCount > 0 ? deviationCost / featureCount : Infinity;
-    return {
-        cost: deviationCost + Math.log(spreadProduct),
-        typicality: 1 / (1 + (meanCost / HALF_TYPICAL_COST) ** TYPICALITY_STEEPNESS),
-    };
+    const rmsDeviation = featureCount > 0 ? Math.sqrt(squaredSum / featureCount) : Infinity;
+    const typicality = 1 / (1 + (rmsDeviation / HALF_TYPICAL_DEVIATION) ** TYPICALITY_STEEPNESS);
+    return { cost, typicality };
 }

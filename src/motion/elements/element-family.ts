@@ -14,6 +14,8 @@ export interface Candidate extends ElementSpan {
     direction: Direction | null;
     /** True if features and measurements read `signals.mirrored`, as for a clockwise element. */
     isMirrored: boolean;
+    /** True for a linking movement, which takes part in arbitration but is never logged. */
+    isTransition?: boolean;
 }
 
 /** Finds one family's elements in one run of signals. */

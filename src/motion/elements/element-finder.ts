@@ -61,13 +61,16 @@ export function createElementFinder(options: ElementFinderOptions): ElementFinde
     function submitCandidate(family: Family, span: Candidate): void {
         if (isWalking(signals, span)) return;
         const features = computeElementFeatures(signals, family, span);
-        options.onCandidate({ startMs: span.coreStartMs, endMs: span.coreEndMs, features });
+        const { coreStartMs, coreEndMs, isTransition = false } = span;
+        if (!isTransition)
+            options.onCandidate({ startMs: coreStartMs, endMs: coreEndMs, features });
         const classification = classifyElement(features, options.getExamples());
-        const isRecognized = classification.techniqueId !== null;
+        const isRecognized = isTransition || classification.techniqueId !== null;
         arbiter.submit({ family, span, isRecognized, features, classification });
     }
 
     function emitElement({ span, features, classification }: ClassifiedCandidate): void {
+        if (span.isTransition) return;
         const feet = FEET.filter((foot) => options.buffers[foot]);
         const startMs = Math.round(Math.max(span.startMs, range.startMs));
         const endMs = Math.round(Math.min(span.endMs, range.endMs));

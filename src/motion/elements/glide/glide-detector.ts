@@ -16,8 +16,9 @@ const MAX_RATE_CHANGE_DPS = 35;
 const MIN_LIFT_EVIDENCE = 0.5;
 /** Two seconds, less the blocks in which the foot lifts and returns. */
 const MIN_HOLD_MS = 1800;
-/** The glide of a long stroke curves less than this. */
-const MIN_CURVE_DEG = 36;
+/** The glide of a stroke can last about as long, but is shorter than this and curves less. */
+const MAX_STROKE_GLIDE_MS = 2200;
+const MAX_STROKE_CURVE_DEG = 48;
 /** Longer holds are reported in parts, because the signals do not remember more. */
 const MAX_HOLD_MS = 30_000;
 
@@ -65,7 +66,8 @@ export function createGlideDetector(
         const { boot, startMs, endMs, rateDps } = hold;
         hold = null;
         if (endMs - startMs < MIN_HOLD_MS) return;
-        if (Math.abs(getChange(boot.headingDeg, startMs, endMs)) < MIN_CURVE_DEG) return;
+        const curveDeg = Math.abs(getChange(boot.headingDeg, startMs, endMs));
+        if (endMs - startMs < MAX_STROKE_GLIDE_MS && curveDeg < MAX_STROKE_CURVE_DEG) return;
         const span = { startMs, endMs, coreStartMs: startMs, coreEndMs: endMs };
         onCandidate({ ...span, ...describeRotation(rateDps) });
     }

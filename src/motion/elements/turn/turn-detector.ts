@@ -1,8 +1,15 @@
-import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
-import { SLOW_STEP_MS } from '../../signals/signal';
-import { findMaxTimeMs, getMean, getValueAt } from '../../signals/statistics';
+import type { MotionSignals } from '../../signals/motion-signals';
 import type { Candidate, Detector } from '../element-family';
-import { describeRotation, getLatestYawRateDps, getMeanYawRateDps } from '../rotation';
+import { describeRotation, getLatestYawRateDps } from '../rotation';
+import {
+    findCusp,
+    getFootChangeRatio,
+    getFootOpeningDeg,
+    getHeadingStepDeg,
+    getLeanReversalDeg,
+    getTwistDeg,
+    type TurnCore,
+} from './turn-geometry';
 
 /** The mean of both boots passes this even in a mohawk, whose feet turn one after the other. */
 const TRIGGER_RATE_DPS = 110;
@@ -12,78 +19,45 @@ const SETTLE_MS = 1200;
 const FOOT_SEARCH_MS = 600;
 /** Below the slowest turn of a beginner, above the swing of a slow stroke or crossover. */
 const MIN_PEAK_RATE_DPS = 150;
-/** A boot's rotation lasts while its rate is above this share of its peak. */
-const CUSP_RATE_SHARE = 0.35;
-const MAX_CUSP_HALF_MS = 700;
-/** The heading is averaged over this time on each side, so a swing that returns cancels out. */
-const HEADING_WINDOW_MS = 700;
 /** Half a revolution less the error; a hockey stop or a slalom curve turns about 90°. */
-const MIN_STEP_DEG = 115;
+const MIN_STEP_DEG = 130;
 /** The part of the step that the curve does not explain; crossovers have little of it. */
 const MIN_TWIST_DEG = 75;
 /** More than this is a spin or a jump. */
 const MAX_STEP_DEG = 480;
+/** A turn at the very start of the data has no entry to be judged by. */
+const MIN_VISIBLE_ENTRY_MS = 400;
+/** Above these the feet turned one after the other. */
+const MIN_STEP_OPENING_DEG = 55;
+const MIN_STEP_FOOT_CHANGE_RATIO = 0.5;
+/** Even a mohawk on very shallow edges reverses its lean by this much. */
+const MIN_MOHAWK_LEAN_REVERSAL_DEG = 1;
 const ENTRY_MS = 600;
 const EXIT_MS = 1200;
 
-export interface Cusp {
-    startMs: number;
-    endMs: number;
-    peakRateDps: number;
-}
-
-/** The counter-clockwise rotation of one boot around its peak between `startMs` and `endMs`. */
-export function findCusp({ yawRateDps }: BootSignals, startMs: number, endMs: number): Cusp {
-    const peakMs = findMaxTimeMs(yawRateDps, startMs, endMs);
-    const peakRateDps = getValueAt(yawRateDps, peakMs);
-
-    function findBoundaryMs(stepMs: number): number {
-        let timeMs = peakMs;
-        while (
-            Math.abs(timeMs - peakMs) < MAX_CUSP_HALF_MS &&
-            getValueAt(yawRateDps, timeMs) > CUSP_RATE_SHARE * peakRateDps
-        ) {
-            timeMs += stepMs;
-        }
-        return timeMs;
-    }
-
-    return {
-        startMs: findBoundaryMs(-SLOW_STEP_MS),
-        endMs: findBoundaryMs(SLOW_STEP_MS),
-        peakRateDps,
-    };
-}
-
-/** The lasting change of a boot's heading across a turn. */
-export function getHeadingStepDeg(boot: BootSignals, startMs: number, endMs: number): number {
-    return (
-        getMean(boot.headingDeg, endMs, endMs + HEADING_WINDOW_MS) -
-        getMean(boot.headingDeg, startMs - HEADING_WINDOW_MS, startMs)
-    );
-}
-
-/** The yaw rate of the curve that a turn sits on. */
-export function getCurveRateDps(signals: MotionSignals, startMs: number, endMs: number): number {
-    const beforeDps = getMeanYawRateDps(signals, startMs - HEADING_WINDOW_MS, startMs) || 0;
-    const afterDps = getMeanYawRateDps(signals, endMs, endMs + HEADING_WINDOW_MS) || 0;
-    return (beforeDps + afterDps) / 2;
+/** Skaters step from backward to forward between most elements, and nobody counts it. */
+function isStepForward(view: MotionSignals, core: TurnCore): boolean {
+    const isStep =
+        view.boots.length === 2
+            ? getFootOpeningDeg(view, core) > MIN_STEP_OPENING_DEG
+            : getFootChangeRatio(view, core) > MIN_STEP_FOOT_CHANGE_RATIO;
+    return isStep && getLeanReversalDeg(view, core) < MIN_MOHAWK_LEAN_REVERSAL_DEG;
 }
 
 /** `view` is mirrored so that the rotation at `peakMs` is counter-clockwise. */
-function findTurnCore(view: MotionSignals, peakMs: number) {
+function findTurnCore(view: MotionSignals, peakMs: number): TurnCore | null {
     const cusps = view.boots.map((boot) =>
         findCusp(boot, peakMs - FOOT_SEARCH_MS, peakMs + FOOT_SEARCH_MS),
     );
     if (cusps.every((cusp) => cusp.peakRateDps < MIN_PEAK_RATE_DPS)) return null;
-    const coreStartMs = Math.min(...cusps.map((cusp) => cusp.startMs));
-    const coreEndMs = Math.max(...cusps.map((cusp) => cusp.endMs));
-    const stepsDeg = view.boots.map((boot) => getHeadingStepDeg(boot, coreStartMs, coreEndMs));
+    const core = {
+        coreStartMs: Math.min(...cusps.map((cusp) => cusp.startMs)),
+        coreEndMs: Math.max(...cusps.map((cusp) => cusp.endMs)),
+    };
+    if (core.coreStartMs - view.startMs < MIN_VISIBLE_ENTRY_MS) return null;
+    const stepsDeg = view.boots.map((boot) => getHeadingStepDeg(boot, core));
     if (Math.min(...stepsDeg) < MIN_STEP_DEG || Math.max(...stepsDeg) > MAX_STEP_DEG) return null;
-    const stepS = (coreEndMs - coreStartMs + HEADING_WINDOW_MS) / 1000;
-    const curveDeg = getCurveRateDps(view, coreStartMs, coreEndMs) * stepS;
-    if (Math.max(...stepsDeg) - curveDeg < MIN_TWIST_DEG) return null;
-    return { coreStartMs, coreEndMs };
+    return getTwistDeg(view, core) >= MIN_TWIST_DEG ? core : null;
 }
 
 /** Finds a quick half revolution after which both boots keep their new heading. */
@@ -98,13 +72,19 @@ export function createTurnDetector(
     function finish(): void {
         if (peakMs === null) return;
         const rotation = describeRotation(peakRateDps);
-        const core = findTurnCore(rotation.isMirrored ? signals.mirrored : signals, peakMs);
+        const view = rotation.isMirrored ? signals.mirrored : signals;
+        const core = findTurnCore(view, peakMs);
         peakMs = null;
         peakRateDps = 0;
         if (!core || core.coreStartMs < lastCoreEndMs) return;
         lastCoreEndMs = core.coreEndMs;
-        const startMs = core.coreStartMs - ENTRY_MS;
-        onCandidate({ startMs, endMs: core.coreEndMs + EXIT_MS, ...core, ...rotation });
+        onCandidate({
+            startMs: core.coreStartMs - ENTRY_MS,
+            endMs: core.coreEndMs + EXIT_MS,
+            ...core,
+            ...rotation,
+            isTransition: isStepForward(view, core),
+        });
     }
 
     function update(): void {

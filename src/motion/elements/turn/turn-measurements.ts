@@ -5,7 +5,7 @@ import { averageBoots, getMax, getMaxAbsolute, getMeanAbsolute } from '../../sig
 import type { ElementSpan, Quantities } from '../element-family';
 import { findSkatingBoot, getLiftBalance } from '../free-foot';
 import { getMeanYawRateDps } from '../rotation';
-import { EDGE_WINDOW_MS } from './turn-features';
+import { EDGE_WINDOW_MS } from './turn-geometry';
 
 const MAX_EXIT_HOLD_MS = 1200;
 const HOLD_STEP_MS = 3 * SLOW_STEP_MS;
