@@ -1,8 +1,9 @@
 import type { Choreography, ChoreographyContext, Movement } from '../choreography';
 import { markElement, type Phase } from '../model/phase';
+import { SKATING_FOOT } from '../techniques/foot-positions';
 import { FORWARD_PUSH } from './entries';
 import { LOW_JUMP_SCALE, RUSHED_ENTRY_SCALE } from './jump-style';
-import { chainLeg, getFreeLeg, SUPPORT_LEG } from './leg-positions';
+import { chainLeg, getFreeLeg } from './leg-positions';
 
 /** Under 0.1 s a hop cannot be told from a step, so `low_jump` stops there. */
 const MIN_FLIGHT_S = 0.1;
@@ -34,7 +35,7 @@ function buildTakeoff({ vary, faultId }: ChoreographyContext, extension: number)
 function buildHop({ vary, faultId }: ChoreographyContext, extension: number): Phase[] {
     const flightS = vary.byLevel([0.11, 0.2], [0.25, 0.35]);
     const pickPitchDeg = vary.between(20, 38);
-    const pick = { ...SUPPORT_LEG, forwardM: 0.12, outM: 0.06, pitchDeg: pickPitchDeg };
+    const pick = { ...SKATING_FOOT, forwardM: 0.12, outM: 0.06, pitchDeg: pickPitchDeg };
     const raised = {
         ...getFreeLeg('trailing', 0.4 * extension),
         outM: 0.06,
@@ -59,7 +60,7 @@ function buildHop({ vary, faultId }: ChoreographyContext, extension: number): Ph
             durationS: vary.between(0.12, 0.28),
             edges: [],
             hipHeightM: 0.88,
-            left: chainLeg({ ...raised, forwardM: 0 }, { ...SUPPORT_LEG, forwardM: 0.06 }),
+            left: chainLeg({ ...raised, forwardM: 0 }, { ...SKATING_FOOT, forwardM: 0.06 }),
             right: { forwardM: -0.25, pitchDeg: pickPitchDeg + 10, anchor: [0.8, 0.8, 0.8, 0.4] },
         },
         {
@@ -67,7 +68,7 @@ function buildHop({ vary, faultId }: ChoreographyContext, extension: number): Ph
             durationS: 0.35,
             edges: ['LF'],
             hipHeightM: 0.85,
-            left: SUPPORT_LEG,
+            left: SKATING_FOOT,
             right: { ...getFreeLeg('trailing', extension), anchor: [0, 0, 0, 0], tracking: 1 },
         },
     ];
@@ -80,7 +81,7 @@ function buildExit({ faultId }: ChoreographyContext): Phase[] {
         name: 'step_out',
         durationS: 0.14,
         edges: ['LF', 'RF'],
-        right: { ...SUPPORT_LEG, outM: 0.22 },
+        right: { ...SKATING_FOOT, outM: 0.22 },
     };
     return faultId === 'step_out' ? [touchDown, { ...glide, edges: ['LF', 'RF'] }] : [glide];
 }

@@ -4,8 +4,15 @@ import { type Foot, getOtherFoot } from '@/catalog/terms';
 import type { Travel } from '../choreography';
 import type { EdgeCode, Phase } from '../model/phase';
 import type { Variation } from '../skater';
+import { FREE_FOOT_AT_HEEL, SKATING_FOOT } from '../techniques/foot-positions';
+import {
+    createMohawk,
+    createStepForward,
+    createThreeTurn,
+    type StepTurn,
+} from '../techniques/turn-phases';
 import type { JumpStyle } from './jump-style';
-import { chainLeg, getFreeLeg, SUPPORT_LEG } from './leg-positions';
+import { chainLeg, getFreeLeg } from './leg-positions';
 
 type EntryStyle = Pick<JumpStyle, 'curveDps' | 'extension'>;
 
@@ -17,6 +24,7 @@ export interface Entry {
 
 /** Share of the take-off curve that the edge before an entry turn has. */
 const APPROACH_CURVE_SHARE = 0.6;
+const CHECK_S = 0.16;
 
 function getFoot(edge: EdgeCode): Foot {
     return edge.startsWith('L') ? 'left' : 'right';
@@ -33,62 +41,46 @@ function buildApproach(edge: EdgeCode, style: EntryStyle, vary: Variation): Phas
             durationS: 0.5,
             curveDps: APPROACH_CURVE_SHARE * style.curveDps,
             hipHeightM: 0.87,
-            [foot]: SUPPORT_LEG,
+            [foot]: SKATING_FOOT,
             [getOtherFoot(foot)]: freeLeg,
         },
         { ...approach, durationS: vary.between(0.4, 0.9) },
     ];
 }
 
-/** Half a revolution in five parts, whose rate rises and falls. */
-const HALF_TURN_DEG = [14, 46, 60, 46, 14];
-
-function buildThreeTurn(from: EdgeCode, to: EdgeCode, style: EntryStyle, vary: Variation): Phase[] {
-    const foot = getFoot(from);
-    return [
-        ...buildApproach(from, style, vary),
-        {
-            name: 'three_turn',
-            durationS: vary.byLevel([0.5, 0.75], [0.35, 0.6]),
-            edges: [from, to],
-            turnDeg: HALF_TURN_DEG,
-            hipHeightM: [0.93, 0.88],
-            [foot]: { tracking: [0, 0, 0, 0, 1], bite: [0.5, 0.5, 0.5, 0], pitchDeg: [3, 0] },
-            [getOtherFoot(foot)]: getFreeLeg('trailing', style.extension),
-        },
-    ];
+/** Names the phases of a turn, and cuts its check short: the take-off edge continues it. */
+function adaptTurn(name: string, phases: Phase[]): Phase[] {
+    return phases.map((phase) => ({
+        ...phase,
+        name,
+        durationS: phase.name === 'check' ? CHECK_S : phase.durationS,
+    }));
 }
 
-/** Half a revolution with a change of foot: the new blade is set down turned out. */
-function buildTurningStep(name: string, to: EdgeCode, style: EntryStyle, vary: Variation): Phase {
-    const foot = getFoot(to);
-    const turnedOut = { ...SUPPORT_LEG, outM: 0.12, turnoutDeg: vary.between(50, 75) };
-    const raised = { ...turnedOut, liftM: 0.05 };
-    const halfRaised = { ...raised, turnoutDeg: turnedOut.turnoutDeg / 2 };
+function buildThreeTurn(edge: EdgeCode, style: EntryStyle, vary: Variation): Phase[] {
+    const peakDps = vary.byLevel([300, 450], [380, 700]);
+    const turn = createThreeTurn({ foot: getFoot(edge), peakDps, exitPosition: FREE_FOOT_AT_HEEL });
+    return [...buildApproach(edge, style, vary), ...adaptTurn('three_turn', turn)];
+}
+
+function drawStepTurn(vary: Variation): StepTurn {
     return {
-        name,
-        durationS: vary.byLevel([0.65, 0.95], [0.5, 0.8]),
-        edges: [to],
-        turnDeg: HALF_TURN_DEG,
-        [foot]: chainLeg(raised, turnedOut, { ...SUPPORT_LEG, turnoutDeg: 30 }, SUPPORT_LEG),
-        [getOtherFoot(foot)]: chainLeg(
-            { ...SUPPORT_LEG, turnoutDeg: 25 },
-            turnedOut,
-            { ...halfRaised, turnoutDeg: turnedOut.turnoutDeg },
-            getFreeLeg('trailing', 0.7 * style.extension),
-        ),
+        peakDps: vary.byLevel([250, 380], [400, 650]),
+        openDeg: vary.between(52, 78),
+        exitPosition: FREE_FOOT_AT_HEEL,
     };
 }
 
-/** Changes from the left foot to RBO without turning. */
-function buildStepToRight(style: EntryStyle): Phase {
-    const beside = { ...SUPPORT_LEG, outM: 0.08 };
+/** Changes feet onto a backward edge without turning. */
+function buildStep(edge: EdgeCode, style: EntryStyle): Phase {
+    const foot = getFoot(edge);
+    const beside = { ...SKATING_FOOT, outM: 0.08 };
     return {
         name: 'step',
         durationS: 0.45,
-        edges: ['RBO'],
-        left: chainLeg(beside, beside, getFreeLeg('front', 0.4 * style.extension)),
-        right: chainLeg(getFreeLeg('passing', 0.5), beside, SUPPORT_LEG),
+        edges: [edge],
+        [foot]: chainLeg(getFreeLeg('passing', 0.5), beside, SKATING_FOOT),
+        [getOtherFoot(foot)]: chainLeg(beside, beside, getFreeLeg('passing', style.extension)),
     };
 }
 
@@ -102,10 +94,10 @@ export const FORWARD_PUSH: Entry = {
             durationS: 0.55,
             edges: ['LF', 'RFI'],
             hipHeightM: [0.84, 0.88],
-            left: SUPPORT_LEG,
+            left: SKATING_FOOT,
             right: chainLeg(
-                { ...SUPPORT_LEG, forwardM: -0.08, outM: 0.16, turnoutDeg: 25, edgeDeg: 10 },
-                { ...SUPPORT_LEG, forwardM: -0.25, outM: 0.26, turnoutDeg: 35, edgeDeg: 20 },
+                { ...SKATING_FOOT, forwardM: -0.08, outM: 0.16, turnoutDeg: 25, edgeDeg: 10 },
+                { ...SKATING_FOOT, forwardM: -0.25, outM: 0.26, turnoutDeg: 35, edgeDeg: 20 },
                 getFreeLeg('trailing', style.extension),
             ),
         },
@@ -118,20 +110,20 @@ export const STEP_FORWARD: Entry = {
     travel: 'backward',
     build: (style, vary) => [
         ...buildApproach('RBO', style, vary),
-        buildTurningStep('step_forward', 'LFO', style, vary),
+        ...adaptTurn('step_forward', createStepForward(drawStepTurn(vary))),
     ],
 };
 
 export const OUTSIDE_THREE_TURN: Entry = {
     name: 'outside_three_turn',
     travel: 'forward',
-    build: (style, vary) => buildThreeTurn('LFO', 'LBI', style, vary),
+    build: (style, vary) => buildThreeTurn('LFO', style, vary),
 };
 
 export const INSIDE_THREE_TURN: Entry = {
     name: 'inside_three_turn',
     travel: 'forward',
-    build: (style, vary) => buildThreeTurn('RFI', 'RBO', style, vary),
+    build: (style, vary) => buildThreeTurn('RFI', style, vary),
 };
 
 export const MOHAWK: Entry = {
@@ -139,14 +131,14 @@ export const MOHAWK: Entry = {
     travel: 'forward',
     build: (style, vary) => [
         ...buildApproach('RFI', style, vary),
-        buildTurningStep('mohawk', 'LBI', style, vary),
+        ...adaptTurn('mohawk', createMohawk(drawStepTurn(vary))),
     ],
 };
 
 export const THREE_TURN_AND_STEP: Entry = {
     name: 'three_turn_and_step',
     travel: 'forward',
-    build: (style, vary) => [...OUTSIDE_THREE_TURN.build(style, vary), buildStepToRight(style)],
+    build: (style, vary) => [...OUTSIDE_THREE_TURN.build(style, vary), buildStep('RBO', style)],
 };
 
 /** The skater already travels backward, as after crossovers. */
@@ -154,4 +146,14 @@ export const BACKWARD_GLIDE: Entry = {
     name: 'backward_glide',
     travel: 'backward',
     build: () => [{ name: 'approach', durationS: 0.4, edges: ['LB', 'RB'] }],
+};
+
+/** Leaves a counter-clockwise curve on RBO for the opposite curve on LBO. */
+export const CHANGE_OF_CURVE: Entry = {
+    name: 'change_of_curve',
+    travel: 'backward',
+    build: (style, vary) => [
+        ...buildApproach('RBO', { ...style, curveDps: 1.6 * style.curveDps }, vary),
+        buildStep('LBO', style),
+    ],
 };

@@ -1,20 +1,21 @@
 import type { Phase } from '../model/phase';
 import type { Variation } from '../skater';
+import { SKATING_FOOT } from '../techniques/foot-positions';
 import type { JumpStyle } from './jump-style';
-import { chainLeg, getFreeLeg, interpolateLeg, SUPPORT_LEG } from './leg-positions';
+import { chainLeg, getFreeLeg, interpolateLeg } from './leg-positions';
 
 /** The blades are free in the air, and the landing blade skids until the rotation ends. */
 const RELEASED = { bite: [0, 0, 0, 0], anchor: [0, 0, 0, 0, 0, 0, 0, 0] };
 
-const OPEN_LEG = { ...SUPPORT_LEG, outM: 0.11, liftM: 0.03, turnoutDeg: 8 };
+const OPEN_LEG = { ...SKATING_FOOT, outM: 0.11, liftM: 0.03, turnoutDeg: 8 };
 const CROSSED_LEFT_LEG = {
-    ...SUPPORT_LEG,
+    ...SKATING_FOOT,
     forwardM: -0.08,
     outM: -0.09,
     liftM: 0.08,
     turnoutDeg: 22,
 };
-const CROSSED_RIGHT_LEG = { ...SUPPORT_LEG, forwardM: -0.17, outM: 0.01, liftM: 0.02 };
+const CROSSED_RIGHT_LEG = { ...SKATING_FOOT, forwardM: -0.17, outM: 0.01, liftM: 0.02 };
 
 /** Left boot over the four quarters of the flight. It ends in front, ready to check the landing. */
 function getLeftPath(style: JumpStyle) {
@@ -22,7 +23,7 @@ function getLeftPath(style: JumpStyle) {
     const air = { ...interpolateLeg(OPEN_LEG, CROSSED_LEFT_LEG, tightness), pitchDeg: toePointDeg };
     const end =
         style.faultId === 'two_foot_landing'
-            ? { ...SUPPORT_LEG, outM: 0.2, pitchDeg: toePointDeg / 2 }
+            ? { ...SKATING_FOOT, outM: 0.2, pitchDeg: toePointDeg / 2 }
             : {
                   ...air,
                   forwardM: (0.25 - 0.2 * tightness) * extension,
@@ -43,7 +44,7 @@ function getRightPath(style: JumpStyle, takeoffLiftM: number, landingPitchDeg: n
         ...interpolateLeg(OPEN_LEG, CROSSED_RIGHT_LEG, style.tightness),
         pitchDeg: style.toePointDeg,
     };
-    const end = { ...SUPPORT_LEG, forwardM: -0.08, pitchDeg: landingPitchDeg };
+    const end = { ...SKATING_FOOT, forwardM: -0.08, pitchDeg: landingPitchDeg };
     // A leg that has swung through comes down gradually.
     const lowered = (share: number) => ({
         ...air,

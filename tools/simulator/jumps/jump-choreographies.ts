@@ -3,6 +3,7 @@ import { markElement } from '../model/phase';
 import { BUNNY_HOP } from './bunny-hop';
 import {
     BACKWARD_GLIDE,
+    CHANGE_OF_CURVE,
     type Entry,
     FORWARD_PUSH,
     INSIDE_THREE_TURN,
@@ -96,7 +97,7 @@ export const JUMP_CHOREOGRAPHIES = {
             [8, 15],
             [14, 28],
         ],
-        entryHoldS: [0.4, 0.95],
+        entryHoldS: [0.35, 0.85],
     }),
     toe_loop: defineJump({
         ...BACKWARD_TAKEOFF,
@@ -106,7 +107,7 @@ export const JUMP_CHOREOGRAPHIES = {
             [5, 12],
             [8, 22],
         ],
-        entryHoldS: [0.45, 0.95],
+        entryHoldS: [0.35, 0.85],
     }),
     loop: defineJump({
         ...BACKWARD_TAKEOFF,
@@ -116,7 +117,7 @@ export const JUMP_CHOREOGRAPHIES = {
             [6, 13],
             [10, 25],
         ],
-        entryHoldS: [0.55, 1],
+        entryHoldS: [0.45, 0.9],
     }),
     flip: defineJump({
         ...BACKWARD_TAKEOFF,
@@ -126,16 +127,16 @@ export const JUMP_CHOREOGRAPHIES = {
             [4, 9],
             [5, 16],
         ],
-        entryHoldS: [0.33, 0.85],
+        entryHoldS: [0.3, 0.8],
     }),
     lutz: defineJump({
         ...BACKWARD_TAKEOFF,
-        entries: [BACKWARD_GLIDE],
+        entries: [BACKWARD_GLIDE, CHANGE_OF_CURVE],
         buildTakeoff: buildLutzTakeoff,
         edgeDeg: [
             [4, 10],
             [6, 20],
         ],
-        entryHoldS: [1.2, 2.2],
+        entryHoldS: [0.4, 2],
     }),
 };

@@ -124,7 +124,7 @@ export function drawJumpStyle(context: ChoreographyContext, ranges: JumpRanges):
         preRotationDeg,
         flightRotationDeg: 360 * revolutionCount - preRotationDeg - postRotationDeg,
         postRotationDeg,
-        extension: vary.byLevel([0.4, 0.8], [0.7, 1.15]),
+        extension: vary.byLevel([0.3, 0.8], [0.7, 1.15]),
         tightness: isMultiple ? vary.between(0.7, 1) : vary.between(0, 0.6),
         bentHipHeightM: vary.byLevel([0.8, 0.88], [0.72, 0.82]),
         toePointDeg: vary.byLevel([8, 25], [18, 40]),

@@ -1,10 +1,11 @@
 import type { Phase } from '../model/phase';
 import { clamp, getCurveDps } from '../model/physics';
 import type { Variation } from '../skater';
+import { SKATING_FOOT } from '../techniques/foot-positions';
 import type { JumpStyle } from './jump-style';
-import { chainLeg, getFreeLeg, SUPPORT_LEG } from './leg-positions';
+import { chainLeg, getFreeLeg } from './leg-positions';
 
-const BESIDE = { ...SUPPORT_LEG, outM: 0.2 };
+const BESIDE = { ...SKATING_FOOT, outM: 0.2 };
 
 /** The right blade drops from its toe pick onto RBO, and the rotation stops. */
 function buildTouchDown(style: JumpStyle, vary: Variation): Phase {
@@ -22,7 +23,7 @@ function buildTouchDown(style: JumpStyle, vary: Variation): Phase {
         left: isTwoFooted
             ? BESIDE
             : { ...getFreeLeg('front', 0.6 * style.extension), pitchDeg: -5 },
-        right: { ...SUPPORT_LEG, pitchDeg: [2, 0] },
+        right: { ...SKATING_FOOT, pitchDeg: [2, 0] },
     };
 }
 
@@ -67,7 +68,7 @@ function buildStepOut(style: JumpStyle, delayS: number): Phase[] {
             edges: ['LF'],
             turnDeg: [80, 50],
             curveDps: 0,
-            left: { ...SUPPORT_LEG, tracking: 1, impactGain: 1 },
+            left: { ...SKATING_FOOT, tracking: 1, impactGain: 1 },
             right: { ...getFreeLeg('trailing', style.extension), tracking: 1 },
         },
         { name: 'step_out', durationS: 0.6, edges: ['LF'] },

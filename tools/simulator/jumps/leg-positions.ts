@@ -1,22 +1,5 @@
 /** Boot positions of the jumps. `extension` scales them; 1 is a fully stretched leg. */
-import type { FootValues } from '../model/phase';
-
-export type LegPosition = Pick<
-    FootValues,
-    'forwardM' | 'outM' | 'liftM' | 'turnoutDeg' | 'pitchDeg' | 'edgeDeg'
->;
-
-export const SUPPORT_LEG: LegPosition = {
-    forwardM: 0,
-    outM: 0,
-    liftM: 0,
-    turnoutDeg: 0,
-    pitchDeg: 0,
-    edgeDeg: 0,
-};
-
-/** A free foot that hangs beside the skating foot: the position at an `extension` of 0. */
-const HANGING_LEG: LegPosition = { ...SUPPORT_LEG, outM: 0.14, liftM: 0.03 };
+import { extendFreeFoot, type FootPosition, SKATING_FOOT } from '../techniques/foot-positions';
 
 const FULL_POSITIONS = {
     trailing: {
@@ -27,7 +10,7 @@ const FULL_POSITIONS = {
         pitchDeg: 28,
         edgeDeg: 18,
     },
-    behind: { forwardM: -0.66, outM: 0.2, liftM: 0.3, turnoutDeg: 30, pitchDeg: 62, edgeDeg: 20 },
+    behind: { forwardM: -0.66, outM: 0.2, liftM: 0.3, turnoutDeg: 30, pitchDeg: 72, edgeDeg: 20 },
     diagonal: { forwardM: -0.3, outM: 0.52, liftM: 0.2, turnoutDeg: 35, pitchDeg: 14, edgeDeg: 38 },
     side: { forwardM: 0.08, outM: 0.52, liftM: 0.1, turnoutDeg: 15, pitchDeg: -6, edgeDeg: 30 },
     passing: { forwardM: -0.05, outM: 0.2, liftM: 0.05, turnoutDeg: 12, pitchDeg: 8, edgeDeg: 10 },
@@ -35,24 +18,24 @@ const FULL_POSITIONS = {
     kick: { forwardM: 0.48, outM: 0.16, liftM: 0.32, turnoutDeg: 10, pitchDeg: -12, edgeDeg: 10 },
     knee: { forwardM: 0.14, outM: 0.14, liftM: 0.26, turnoutDeg: 5, pitchDeg: 14, edgeDeg: 5 },
     check: { forwardM: -0.6, outM: 0.3, liftM: 0.26, turnoutDeg: 55, pitchDeg: 30, edgeDeg: 45 },
-} satisfies Record<string, LegPosition>;
+} satisfies Record<string, FootPosition>;
 
-const CHANNELS = Object.keys(SUPPORT_LEG) as (keyof LegPosition)[];
+const CHANNELS = Object.keys(SKATING_FOOT) as (keyof FootPosition)[];
 
-function mapChannels<Value>(getValue: (channel: keyof LegPosition) => Value) {
+function mapChannels<Value>(getValue: (channel: keyof FootPosition) => Value) {
     const entries = CHANNELS.map((channel) => [channel, getValue(channel)]);
-    return Object.fromEntries(entries) as Record<keyof LegPosition, Value>;
+    return Object.fromEntries(entries) as Record<keyof FootPosition, Value>;
 }
 
-export function interpolateLeg(from: LegPosition, to: LegPosition, share: number): LegPosition {
+export function interpolateLeg(from: FootPosition, to: FootPosition, share: number): FootPosition {
     return mapChannels((channel) => from[channel] + share * (to[channel] - from[channel]));
 }
 
-export function getFreeLeg(name: keyof typeof FULL_POSITIONS, extension: number): LegPosition {
-    return interpolateLeg(HANGING_LEG, FULL_POSITIONS[name], extension);
+export function getFreeLeg(name: keyof typeof FULL_POSITIONS, extension: number): FootPosition {
+    return extendFreeFoot(FULL_POSITIONS[name], extension);
 }
 
 /** Keyframes that pass through `positions` at the ends of equal parts of a phase. */
-export function chainLeg(...positions: LegPosition[]): Record<keyof LegPosition, number[]> {
+export function chainLeg(...positions: FootPosition[]): Record<keyof FootPosition, number[]> {
     return mapChannels((channel) => positions.map((position) => position[channel]));
 }

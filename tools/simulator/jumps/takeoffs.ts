@@ -4,25 +4,28 @@ import { type Foot, getOtherFoot } from '@/catalog/terms';
 import { type EdgeCode, type Phase, sampleKeyframes } from '../model/phase';
 import { clamp } from '../model/physics';
 import type { Variation } from '../skater';
+import { SKATING_FOOT, type FootPosition } from '../techniques/foot-positions';
 import type { JumpStyle } from './jump-style';
-import { chainLeg, getFreeLeg, type LegPosition, SUPPORT_LEG } from './leg-positions';
+import { chainLeg, getFreeLeg } from './leg-positions';
 
 export type Takeoff = (style: JumpStyle, vary: Variation) => Phase[];
 
 const STRETCHED_HIP_HEIGHT_M = 0.99;
 const PIVOT_PART_COUNT = 6;
+/** A blade that is drawn round without the skater's weight carves and skids. */
+const CARVING_BITE = 0.6;
 /** The curve tightens by this factor in the push, too briefly for the lean to follow. */
 const EDGE_DEEPENING_RANGE = [1.5, 4] as const;
 /** Bending the knee takes at least this long, even when the entry is rushed. */
-const KNEE_BEND_RANGE_S = [0.25, 0.5] as const;
+const KNEE_BEND_RANGE_S = [0.22, 0.5] as const;
 const MIN_EDGE_HOLD_S = 0.08;
 
 interface EdgeOptions {
     edge: EdgeCode;
     curveDps: number;
     /** The free leg while the edge is held, and at the bottom of the knee bend. */
-    heldLeg: LegPosition;
-    bentLeg: LegPosition;
+    heldLeg: FootPosition;
+    bentLeg: FootPosition;
 }
 
 /** Holds the take-off edge and bends the knee, together for `style.entryHoldS`. */
@@ -36,7 +39,7 @@ function buildTakeoffEdge(style: JumpStyle, { edge, curveDps, heldLeg, bentLeg }
     const heldFreeLeg = settleS > 0.2 ? heldLeg : {};
     const hold = { name: 'takeoff_edge', edges: [edge] };
     return [
-        { ...hold, durationS: settleS, curveDps, [foot]: SUPPORT_LEG, [freeFoot]: heldFreeLeg },
+        { ...hold, durationS: settleS, curveDps, [foot]: SKATING_FOOT, [freeFoot]: heldFreeLeg },
         { ...hold, durationS: holdS - settleS },
         {
             name: 'knee_bend',
@@ -130,7 +133,7 @@ export const buildSalchowTakeoff: Takeoff = (style, vary) => {
 /** From RBO, with the left foot crossed in front: on the ice for some skaters, above it for others. */
 export const buildLoopTakeoff: Takeoff = (style, vary) => {
     const liftM = Math.max(0, vary.between(-0.06, 0.08));
-    const crossed = { ...SUPPORT_LEG, forwardM: vary.between(0.25, 0.38), outM: -0.03, liftM };
+    const crossed = { ...SKATING_FOOT, forwardM: vary.between(0.25, 0.38), outM: -0.03, liftM };
     return [
         ...buildTakeoffEdge(style, {
             edge: 'RBO',
@@ -153,6 +156,7 @@ export const buildLoopTakeoff: Takeoff = (style, vary) => {
                     },
                 ),
                 tracking: [0, 0, 0],
+                bite: liftM > 0 ? 0 : [CARVING_BITE, CARVING_BITE, CARVING_BITE],
             },
             right: buildHook(style, vary),
         },
@@ -166,18 +170,18 @@ function buildPickTakeoff(edge: EdgeCode, curveDps: number, style: JumpStyle, va
     const reach = getFreeLeg('behind', style.extension * vary.between(0.8, 1.2));
     const pivotS = vary.between(0.16, 0.26);
     const pick = {
-        ...SUPPORT_LEG,
+        ...SKATING_FOOT,
         forwardM: Math.max(reach.forwardM, -0.8 * style.speedMps * pivotS),
         outM: 0.08,
         turnoutDeg: pickingFoot === 'left' ? vary.between(5, 45) : vary.between(-25, 15),
         pitchDeg: clamp(reach.pitchDeg, 28, 55),
     };
     const leaving = {
-        ...SUPPORT_LEG,
+        ...SKATING_FOOT,
         outM: 0.03,
         pitchDeg: vary.between(0.1, 0.8) * pick.pitchDeg,
     };
-    const drawn = { ...SUPPORT_LEG, forwardM: 0.08, outM: 0.04 };
+    const drawn = { ...SKATING_FOOT, forwardM: 0.02 };
     const lifted = {
         ...drawn,
         forwardM: 0.12,
@@ -198,15 +202,16 @@ function buildPickTakeoff(edge: EdgeCode, curveDps: number, style: JumpStyle, va
             name: 'toe_pick',
             durationS: vary.between(0.12, 0.18),
             edges: [edge],
-            curveDps: style.curveDps,
+            curveDps: 1.5 * style.curveDps,
             [pickingFoot]: { ...pick, tracking: 0, anchor: [0, 0, 0, 0.5] },
         },
         {
             ...buildPivot(style, vary, pivotS),
             edges: [edge],
             [glidingFoot]: {
-                ...chainLeg(SUPPORT_LEG, drawn, lifted),
+                ...chainLeg(SKATING_FOOT, drawn, lifted),
                 tracking: [0, 0, 0],
+                bite: [CARVING_BITE, CARVING_BITE, CARVING_BITE],
             },
             [pickingFoot]: { ...leaving, anchor: [1, 1, 1, 1, 0.5] },
         },

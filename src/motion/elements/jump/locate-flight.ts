@@ -1,0 +1,135 @@
+/** The second stage: times the likeliest take-off and landing of a burst, and measures the flight. */
+import type { Direction } from '@/catalog/terms';
+
+import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
+import { FAST_STEP_MS, type TimeRange } from '../../signals/signal';
+import {
+    averageBoots,
+    getChange,
+    getIntegral,
+    getMax,
+    getMeanAbsolute,
+    getMin,
+    getValueAt,
+} from '../../signals/statistics';
+import { getYawRateDps, levelBoot, type LevelledBoot } from './level-boot';
+
+/** A shorter hop cannot be told from a step; the longest jumps on record last under 0.8 s. */
+const MIN_FLIGHT_MS = 90;
+export const MAX_FLIGHT_MS = 800;
+const MAX_HOP_FLIGHT_MS = 450;
+/** A take-off is at most this long before its burst, which a slow rotation opens late. */
+const BURST_DELAY_MS = 250;
+/** A flight and a step-out after it. Of a longer burst, such as a spin, only the end is searched. */
+const MAX_BURST_MS = 1400;
+/** Signals this long before the earliest take-off help to find the vertical. */
+const LEAD_IN_MS = 400;
+/** Half of a waltz jump's rotation. A burst with less is a hop. */
+const MIN_ROTATION_DEG = 70;
+/** A boot is fastest this long after its take-off and before its landing. */
+const CONTACT_MS = 30;
+/** The rotation rates that count as much as 1 m/s of vertical velocity in the two scores. */
+const TAKEOFF_DPS_PER_MPS = 450;
+const LANDING_DPS_PER_MPS = 1000;
+
+export interface Flight {
+    takeoffMs: number;
+    landingMs: number;
+    /** Null for a hop. */
+    direction: Direction | null;
+    /** True if the skater lands on the left foot. */
+    isMirrored: boolean;
+    /** Rotation in the air, as a magnitude. */
+    rotationDeg: number;
+    /** Upward velocity that both boots gain at the take-off and lose in the air. */
+    riseMps: number;
+    fallMps: number;
+    /** Downward velocity that the ice takes from the landing boot. */
+    impactMps: number;
+}
+
+function findBestTimeMs(startMs: number, endMs: number, getScore: (timeMs: number) => number) {
+    let bestMs = startMs;
+    let bestScore = -Infinity;
+    for (let timeMs = startMs; timeMs <= endMs; timeMs += FAST_STEP_MS) {
+        const score = getScore(timeMs);
+        if (score > bestScore) [bestMs, bestScore] = [timeMs, score];
+    }
+    return bestMs;
+}
+
+/** At the take-off a boot rises fastest, and its rotation reaches the rate of the flight. */
+function scoreTakeoff(boot: LevelledBoot, timeMs: number): number {
+    const gainedRateDps =
+        getYawRateDps(boot, timeMs - 20, timeMs + 140) -
+        getYawRateDps(boot, timeMs - 250, timeMs - 100) / 2;
+    return getValueAt(boot.climbMps, timeMs + CONTACT_MS) + gainedRateDps / TAKEOFF_DPS_PER_MPS;
+}
+
+/** At the landing a boot falls fastest, and then the ice stops its fall and its rotation. */
+function scoreLanding(boot: LevelledBoot, timeMs: number): number {
+    const lostRateDps =
+        getYawRateDps(boot, timeMs - 120, timeMs) - getYawRateDps(boot, timeMs + 20, timeMs + 160);
+    const lostFallMps =
+        getValueAt(boot.climbMps, timeMs + 50) / 2 - getValueAt(boot.climbMps, timeMs - CONTACT_MS);
+    return lostFallMps + lostRateDps / LANDING_DPS_PER_MPS;
+}
+
+/** The boot that glides into a take-off moves less vertically than the free one. */
+export function findGlidingBoot({ boots }: MotionSignals, takeoffMs: number): BootSignals {
+    const activitiesG = boots.map((boot) =>
+        getMeanAbsolute(boot.upwardAccelG, takeoffMs - 600, takeoffMs - 160),
+    );
+    return boots[activitiesG.indexOf(Math.min(...activitiesG))];
+}
+
+function findDirection(signals: MotionSignals, startMs: number, endMs: number): Direction | null {
+    const yawDeg = averageBoots(signals, (boot) => getIntegral(boot.yawRateDps, startMs, endMs));
+    if (Math.abs(yawDeg) < MIN_ROTATION_DEG) return null;
+    return yawDeg > 0 ? 'counterclockwise' : 'clockwise';
+}
+
+function measureFlight(
+    boots: LevelledBoot[],
+    landingBoot: LevelledBoot,
+    takeoffMs: number,
+    landingMs: number,
+) {
+    const apexMs = (takeoffMs + landingMs) / 2;
+    const getDropMps = ({ climbMps }: LevelledBoot, startMs: number, endMs: number) =>
+        getMax(climbMps, takeoffMs - 100, apexMs) - getMin(climbMps, startMs, endMs);
+    return {
+        rotationDeg: Math.abs(getChange(landingBoot.headingDeg, takeoffMs, landingMs)),
+        riseMps: Math.min(...boots.map((boot) => getDropMps(boot, takeoffMs - 300, takeoffMs))),
+        fallMps: Math.min(...boots.map((boot) => getDropMps(boot, apexMs, landingMs + 40))),
+        impactMps: getChange(landingBoot.climbMps, landingMs - 40, landingMs + 60),
+    };
+}
+
+/** Always returns a flight: whether the skater left the ice is for the caller to judge. */
+export function locateFlight(signals: MotionSignals, burst: TimeRange): Flight {
+    const earliestMs = Math.max(burst.endMs - MAX_BURST_MS, burst.startMs - BURST_DELAY_MS);
+    const direction = findDirection(signals, earliestMs + 100, burst.endMs + 100);
+    const view = direction === 'clockwise' ? signals.mirrored : signals;
+    const boots = view.boots.map((boot) => levelBoot(boot, earliestMs - LEAD_IN_MS, view.endMs));
+    const takeoffMs = findBestTimeMs(earliestMs, burst.endMs - 2 * CONTACT_MS, (timeMs) =>
+        boots.reduce((sum, boot) => sum + scoreTakeoff(boot, timeMs), 0),
+    );
+
+    // A rotating jump lands on the right foot of `view`, and a hop on the foot that was free.
+    const hopsFromRight = direction === null && findGlidingBoot(view, takeoffMs) === view.right;
+    const landingBoot = boots[hopsFromRight ? 0 : boots.length - 1];
+    const latestMs = takeoffMs + (direction ? MAX_FLIGHT_MS : MAX_HOP_FLIGHT_MS);
+    const landingMs = findBestTimeMs(
+        takeoffMs + MIN_FLIGHT_MS,
+        Math.min(latestMs, view.endMs),
+        (timeMs) => scoreLanding(landingBoot, timeMs),
+    );
+    return {
+        takeoffMs,
+        landingMs,
+        direction,
+        isMirrored: direction === 'clockwise' || hopsFromRight,
+        ...measureFlight(boots, landingBoot, takeoffMs, landingMs),
+    };
+}
