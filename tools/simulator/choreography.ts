@@ -23,6 +23,8 @@ export interface ChoreographyContext {
 export interface Movement {
     entryTravel: Travel;
     entrySpeedMps: number;
+    /** The caller then leads in with fewer pushes, so that they do not add up to a set. */
+    startsWithPush?: boolean;
     phases: Phase[];
 }
 

@@ -143,7 +143,7 @@ export class Routine {
             yield* this.setTravel(movement.entryTravel === 'backward', direction);
         }
         const context = this.createContext('forward_stroking');
-        const speedChange = createSpeedChange(context, this.state, movement.entrySpeedMps);
+        const speedChange = createSpeedChange(context, this.state, movement);
         if (speedChange.length > 0) {
             yield* this.emit(speedChange, direction);
             yield* this.emit([

@@ -6,7 +6,7 @@ import {
     NEUTRAL_FOOT,
     type Phase,
 } from '../model/phase';
-import { clamp, wrapDegrees } from '../model/physics';
+import { wrapDegrees } from '../model/physics';
 import { lowerFreeFoot } from '../techniques/foot-positions';
 import { createStrokes } from '../techniques/stroking';
 
@@ -46,7 +46,7 @@ export function createGlide(durationS: number): Phase {
 /** Returns from any pose to a straight two-foot glide, or to standing. */
 export function createSettling(state: SkatingState): Phase {
     const settleFoot = (liftM: number): FootKeyframes =>
-        liftM > 0 ? { ...NEUTRAL_FOOT, ...lowerFreeFoot() } : NEUTRAL_FOOT;
+        liftM > 0 ? { ...NEUTRAL_FOOT, ...lowerFreeFoot(), outM: NEUTRAL_FOOT.outM } : NEUTRAL_FOOT;
     const skewDeg = wrapDegrees(2 * state.yawDeg) / 2;
     return {
         name: isAtRest(state) ? 'stand' : 'glide',
@@ -88,11 +88,11 @@ function createBackwardPushes(
     });
 }
 
-/** Coasts down or pushes up to `targetMps`, without enough pushes to make a set. */
+/** Coasts down or pushes up to the entry speed, without enough pushes to make a set. */
 export function createSpeedChange(
     context: ChoreographyContext,
     state: SkatingState,
-    targetMps: number,
+    { entrySpeedMps: targetMps, startsWithPush }: Movement,
 ): Phase[] {
     const gainMps = targetMps - state.speedMps;
     if (gainMps === 0) {
@@ -105,7 +105,8 @@ export function createSpeedChange(
             { name: 'glide', durationS, speedMps: targetMps, curveDps: [curveDps, curveDps, 0] },
         ];
     }
-    const pushCount = clamp(Math.ceil(gainMps / SPEED_GAIN_PER_PUSH_MPS), 1, MAX_PUSH_COUNT);
+    const maxPushCount = startsWithPush ? MAX_PUSH_COUNT - 1 : MAX_PUSH_COUNT;
+    const pushCount = Math.min(maxPushCount, Math.ceil(gainMps / SPEED_GAIN_PER_PUSH_MPS));
     if (isTravellingBackward(state)) {
         return createBackwardPushes(context, pushCount, state.speedMps, targetMps);
     }

@@ -92,8 +92,8 @@ function createForwardCycle(cycle: CrossoverCycle): Phase[] {
             durationS: 0.26 * periodS,
             speedMps: speedMps * (1 - SPEED_RIPPLE),
             left: {
-                forwardM: [-0.2 - 0.16 * underReach, -0.27, -0.02],
-                outM: [-0.03 - 0.3 * underReach, 0, 0.1],
+                forwardM: [-0.2 - 0.16 * underReach, -0.36, -0.06],
+                outM: [-0.03 - 0.3 * underReach, 0.02, 0.13],
                 liftM: [0.06, 0.07, 0.025],
                 turnoutDeg: [-24 * underPush, -6 * underPush, 6 * underPush],
                 pitchDeg: [Math.max(toePushDeg, 18 * underPush), 14, 0],

@@ -3,6 +3,7 @@ import { type Foot, getOtherFoot } from '@/catalog/terms';
 import type { Choreography, Travel } from '../choreography';
 import { FAULT_OSCILLATION_DEG, SHALLOW_EDGE_SCALE } from '../faults';
 import { createCurveSampler, type EdgeCode, markElement, type Phase } from '../model/phase';
+import { createEdgeEntry } from './edge-entry';
 import {
     drawExtension,
     extendFreeFoot,
@@ -10,7 +11,6 @@ import {
     FREE_FOOT_BEHIND,
     FREE_FOOT_IN_FRONT,
     lowerFreeFoot,
-    SKATING_FOOT,
 } from './foot-positions';
 
 /** The four edges that curve counter-clockwise. Their mirror images are the other four. */
@@ -54,14 +54,7 @@ export const EDGE_GLIDE: Choreography = {
             KEYFRAME_INTERVAL_S,
         );
 
-        const entry: Phase = {
-            name: 'shift weight',
-            durationS: 0.7,
-            curveDps,
-            hipHeightM: hipHeightM - 0.03,
-            [foot]: SKATING_FOOT,
-            [freeFoot]: { outM: 0.15 },
-        };
+        const { phase, entry } = createEdgeEntry(vary, { foot, travel, speedMps, curveDps });
         const hold: Phase[] = [
             {
                 name: 'lift',
@@ -88,10 +81,6 @@ export const EDGE_GLIDE: Choreography = {
                 [freeFoot]: lowerFreeFoot(),
             },
         ];
-        return {
-            entryTravel: travel,
-            entrySpeedMps: speedMps,
-            phases: [entry, ...markElement({ variant: edge }, hold)],
-        };
+        return { ...entry, phases: [phase, ...markElement({ variant: edge }, hold)] };
     },
 };

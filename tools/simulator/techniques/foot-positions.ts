@@ -66,10 +66,10 @@ export function moveBothFeet(keyframes: FootKeyframes): Pick<Phase, 'left' | 'ri
 
 /** Keyframes that bring a free foot in beside the other one, and only then lower it to the ice. */
 export function lowerFreeFoot(): FootKeyframes {
-    const { forwardM, outM, turnoutDeg, pitchDeg, edgeDeg } = NEUTRAL_FOOT;
+    const { forwardM, turnoutDeg, pitchDeg, edgeDeg } = NEUTRAL_FOOT;
     return {
         forwardM: [forwardM, forwardM],
-        outM: [FREE_FOOT_BESIDE.outM, outM],
+        outM: [FREE_FOOT_BESIDE.outM, FREE_FOOT_BESIDE.outM],
         liftM: [FREE_FOOT_BESIDE.liftM, 0],
         turnoutDeg: [turnoutDeg, turnoutDeg],
         pitchDeg: [pitchDeg, pitchDeg],

@@ -2,48 +2,32 @@ import { type Foot, getOtherFoot } from '@/catalog/terms';
 
 import type { Choreography, ChoreographyContext, Movement } from '../choreography';
 import { type EdgeCode, markElement, type Phase } from '../model/phase';
-import {
-    drawExtension,
-    extendFreeFoot,
-    FREE_FOOT_BEHIND,
-    moveBothFeet,
-    SKATING_FOOT,
-} from './foot-positions';
+import { createEdgeEntry } from './edge-entry';
+import { drawExtension, extendFreeFoot, FREE_FOOT_BEHIND, moveBothFeet } from './foot-positions';
 import { createMohawk, createThreeTurn } from './turn-phases';
 import { addExit, drawTurnStyle, TURN_FAULT_IDS, type TurnStyle } from './turn-style';
 
-/** Steps onto `edge` and holds it. With the turn's own first phase it stays under a glide's 2 s. */
-function createEntryEdge(
+/** Puts the entry edge before `turn`. Together with the turn's first phase it stays under 2 s. */
+function createOneFootTurn(
     { vary }: ChoreographyContext,
-    { curveDps }: TurnStyle,
+    style: TurnStyle,
     foot: Foot,
-    edge: EdgeCode,
-): Phase[] {
-    const freeFoot = getOtherFoot(foot);
-    return [
-        {
-            name: 'shift weight',
-            durationS: 0.6,
-            curveDps,
-            hipHeightM: 0.87,
-            [foot]: SKATING_FOOT,
-            [freeFoot]: { outM: 0.15 },
-        },
-        {
-            name: 'entry edge',
-            edges: [edge],
-            durationS: 0.5,
-            [freeFoot]: extendFreeFoot(FREE_FOOT_BEHIND, 0.8 * drawExtension(vary)),
-        },
-        { name: 'entry edge', edges: [edge], durationS: vary.between(0.1, 0.85) },
-    ];
-}
-
-function createTurn(style: TurnStyle, variant: string, entry: Phase[], turn: Phase[]): Movement {
+    turn: Phase[],
+): Movement {
+    const edges: EdgeCode[] = [foot === 'left' ? 'LFO' : 'RFI'];
+    const { phase, entry } = createEdgeEntry(vary, { ...style, foot, travel: 'forward' });
+    const freePosition = extendFreeFoot(FREE_FOOT_BEHIND, 0.8 * drawExtension(vary));
     return {
-        entryTravel: variant === 'backward to forward' ? 'backward' : 'forward',
-        entrySpeedMps: style.speedMps,
-        phases: [...entry, ...markElement({ variant }, turn)],
+        ...entry,
+        phases: [
+            phase,
+            { name: 'entry edge', edges, durationS: 0.5, [getOtherFoot(foot)]: freePosition },
+            { name: 'entry edge', edges, durationS: vary.between(0.1, 0.85) },
+            ...markElement(
+                { variant: foot === 'left' ? 'forward outside' : 'forward inside' },
+                turn,
+            ),
+        ],
     };
 }
 
@@ -109,7 +93,11 @@ export const TWO_FOOT_TURN: Choreography = {
             },
         ];
         const variant = isBackwardEntry ? 'backward to forward' : 'forward to backward';
-        return createTurn(style, variant, [entry], addExit(context, style, turn, null));
+        return {
+            entryTravel: isBackwardEntry ? 'backward' : 'forward',
+            entrySpeedMps: style.speedMps,
+            phases: [entry, ...markElement({ variant }, addExit(context, style, turn, null))],
+        };
     },
 };
 
@@ -134,10 +122,10 @@ export const THREE_TURN: Choreography = {
         const foot = context.vary.choose<Foot>(['left', 'left', 'right']);
         const exitPosition = extendFreeFoot(FREE_FOOT_BEHIND, drawExtension(context.vary));
         const turn = createThreeTurn({ foot, peakDps: style.peakDps, exitPosition });
-        return createTurn(
+        return createOneFootTurn(
+            context,
             style,
-            foot === 'left' ? 'forward outside' : 'forward inside',
-            createEntryEdge(context, style, foot, foot === 'left' ? 'LFO' : 'RFI'),
+            foot,
             addExit(context, style, turn, getOtherFoot(foot)),
         );
     },
@@ -167,11 +155,6 @@ export const MOHAWK: Choreography = {
             openDeg: vary.byLevel([52, 70], [65, 78]),
             exitPosition: extendFreeFoot(FREE_FOOT_BEHIND, drawExtension(vary)),
         });
-        return createTurn(
-            style,
-            'forward inside',
-            createEntryEdge(context, style, 'right', 'RFI'),
-            addExit(context, style, turn, 'right'),
-        );
+        return createOneFootTurn(context, style, 'right', addExit(context, style, turn, 'right'));
     },
 };

@@ -85,6 +85,7 @@ export const UPRIGHT_SPIN: Choreography = {
         const kneeLiftM = vary.byLevel([0.08, 0.25], [0.15, 0.32]);
         const freePitchDeg = vary.between(15, 45);
         const edgeDeg = vary.between(0, 8);
+        const loopRadiusM = vary.byLevel([0.03, 0.09], [0.015, 0.05]);
         const exitMps = vary.byLevel([0.5, 1], [1, 1.8]);
         const { phase, revolutionCount } = createSpinPhase(context, rotation, HOOK_DEG);
         const isForwardEntry = vary.chance(0.6 - 0.4 * context.skater.skill);
@@ -108,7 +109,7 @@ export const UPRIGHT_SPIN: Choreography = {
             curveDps: 0,
             leanGain: 0.4,
             hipHeightM: 0.87,
-            left: { forwardM: -0.05, outM: 0.02, pitchDeg: 3, edgeDeg },
+            left: { forwardM: -0.2 * loopRadiusM, outM: loopRadiusM, pitchDeg: 3, edgeDeg },
             right: {
                 forwardM: -0.05,
                 outM: 0.2 + 0.35 * extension,
