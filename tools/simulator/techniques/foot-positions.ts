@@ -29,9 +29,9 @@ export const FREE_FOOT_AT_HEEL: FootPosition = {
 };
 
 export const FREE_FOOT_BEHIND: FootPosition = {
-    forwardM: -0.5,
+    forwardM: -0.56,
     outM: 0.14,
-    liftM: 0.15,
+    liftM: 0.11,
     turnoutDeg: 38,
     pitchDeg: 38,
     edgeDeg: 10,
@@ -55,9 +55,14 @@ export function extendFreeFoot(position: FootPosition, extension: number): FootP
     return extended;
 }
 
-/** Beginners keep the free foot close and low. */
+/** The extension at which the knee of a leg held behind is straight. */
+const FULL_EXTENSION = 1.3;
+const RELAXED_LEG_PROBABILITY = 0.85;
+
+/** A relaxed free leg stays close and low, above all a beginner's. */
 export function drawExtension(vary: Variation): number {
-    return vary.byLevel([0.2, 0.8], [0.7, 1.15]);
+    const relaxedExtension = vary.byLevel([0.2, 0.8], [0.7, 1.15]);
+    return vary.chance(RELAXED_LEG_PROBABILITY) ? relaxedExtension : FULL_EXTENSION;
 }
 
 export function moveBothFeet(keyframes: FootKeyframes): Pick<Phase, 'left' | 'right'> {

@@ -11,7 +11,7 @@ const GLIDE_LOSS_MPS = 0.15;
 /** Under this speed the pushing blade is set at an angle, as it has no path to follow. */
 const STANDING_START_MPS = 1.2;
 /** A leg reverses over about twice this time, however short the glide between two pushes is. */
-const STROKE_BLEND_S = 0.16;
+const STROKE_BLEND_S = 0.14;
 
 interface Stroke {
     periodS: number;
@@ -21,9 +21,11 @@ interface Stroke {
     speedMps: number;
     /** Turn rate of the path on the gliding foot. */
     curveDps: number;
-    /** 1 is a fully extended leg. */
+    /** The knee of the pushing leg is straight from about 0.75. */
     extension: number;
     turnoutDeg: number;
+    /** Share of the turnout that is reached on the ice. At speed, most of it follows the release. */
+    pushTurnoutShare: number;
     pushEdgeDeg: number;
     toePushDeg: number;
     hipHeightM: number;
@@ -47,9 +49,9 @@ function createStroke(stroke: Stroke): Phase[] {
             hipHeightM: hipHeightM - 0.03,
             left: { ...SKATING_FOOT, outM: 0.02, liftM: [0, 0, 0], tracking: 1 },
             right: {
-                forwardM: -0.25 * extension,
+                forwardM: -0.33 * extension,
                 outM: widthM - 0.08 * extension,
-                turnoutDeg: 0.75 * turnoutDeg,
+                turnoutDeg: stroke.pushTurnoutShare * turnoutDeg,
                 pitchDeg: [0, stroke.toePushDeg],
                 edgeDeg: pushEdgeDeg,
                 tracking: stroke.isStandingStart
@@ -62,11 +64,11 @@ function createStroke(stroke: Stroke): Phase[] {
             edges: ['LFO'],
             durationS: extendS,
             right: {
-                forwardM: -0.42 * extension,
+                forwardM: -0.66 * extension,
                 outM: widthM,
                 liftM: 0.03 + 0.08 * extension,
-                turnoutDeg,
-                pitchDeg: Math.max(stroke.toePushDeg, 20 * extension),
+                turnoutDeg: [turnoutDeg, turnoutDeg],
+                pitchDeg: Math.max(stroke.toePushDeg, 32 * extension),
                 tracking: 0,
             },
         },
@@ -83,8 +85,8 @@ function createStroke(stroke: Stroke): Phase[] {
             speedMps: speedMps - GLIDE_LOSS_MPS,
             curveDps: 0,
             hipHeightM,
-            left: { outM: [0.03, 0.1], tracking: 1 },
-            right: { ...SKATING_FOOT, outM: 0.04, liftM: 0.03 },
+            left: { outM: 0.07, tracking: 1 },
+            right: { ...SKATING_FOOT, outM: 0.06, liftM: 0.03 },
         },
     ];
     if (stroke.isStandingStart) {
@@ -108,13 +110,14 @@ export function createStrokes(
     const isPowerStroking = vary.chance(0.25 * context.skater.skill);
     const glidingPeriodS = vary.byLevel([0.8, 1.2], [1.2, 2]);
     const powerPeriodS = vary.between(0.6, 0.9);
-    const extension = vary.byLevel([0.4, 0.75], [0.8, 1.1]);
-    const turnoutDeg = vary.byLevel([26, 42], [35, 48]);
+    const extension = vary.byLevel([0.35, 0.75], [0.75, 0.88]);
+    const turnoutDeg = vary.byLevel([24, 40], [40, 56]);
     const pushEdgeDeg = vary.byLevel([10, 20], [28, 42]);
     const glideEdgeDeg = vary.byLevel([0, 4], [4, 13]);
     const hipHeightM = vary.byLevel([0.9, 0.95], [0.85, 0.9]);
     const usualGainMps = vary.byLevel([0.5, 0.7], [1, 1.4]);
     const pushS = vary.byLevel([0.35, 0.55], [0.2, 0.45]);
+    const pushTurnoutShare = vary.byLevel([0.55, 0.85], [0.05, 0.3]);
     const pushTracking = vary.between(0.3, 1);
     const lapCurveDps = vary.between(-5, 5);
     const { periodScales, swingScales, edgeScale, toePushDeg } = drawSetStyle(context);
@@ -129,6 +132,7 @@ export function createStrokes(
             periodS: periodScale * (isPowerStroking ? powerPeriodS : glidingPeriodS),
             pushS: isAccelerating ? 2 * pushS : pushS,
             pushTracking,
+            pushTurnoutShare,
             speedMps: Math.min(targetMps, startMps + (index + 1) * gainMps) + GLIDE_LOSS_MPS,
             curveDps: edgeScale * glideCurveDps + (isRightPush ? lapCurveDps : -lapCurveDps),
             extension: extension * swingScale,

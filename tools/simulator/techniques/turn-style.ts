@@ -73,6 +73,7 @@ export function addExit(
                 outM: [0.22, 0.2],
                 liftM: [0, 0, 0],
                 pitchDeg: [0, 0, 0],
+                edgeDeg: [0, 0],
             },
             [getOtherFoot(foot)]: { edgeDeg: [TOUCH_DOWN_ROLL_DEG, -TOUCH_DOWN_ROLL_DEG / 2, 0] },
         };

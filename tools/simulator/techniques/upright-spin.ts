@@ -82,6 +82,7 @@ export const UPRIGHT_SPIN: Choreography = {
         const speedMps = vary.byLevel([1, 1.5], [2, 3]);
         const entryLeanDeg = vary.byLevel([10, 15], [20, 35]);
         const extension = drawExtension(vary);
+        const swing = vary.byLevel([0.2, 0.7], [0.7, 1.1]);
         const kneeLiftM = vary.byLevel([0.08, 0.25], [0.15, 0.32]);
         const freePitchDeg = vary.between(15, 45);
         const edgeDeg = vary.between(0, 8);
@@ -112,8 +113,8 @@ export const UPRIGHT_SPIN: Choreography = {
             left: { forwardM: -0.2 * loopRadiusM, outM: loopRadiusM, pitchDeg: 3, edgeDeg },
             right: {
                 forwardM: -0.05,
-                outM: 0.2 + 0.35 * extension,
-                liftM: 0.1 + 0.12 * extension,
+                outM: 0.2 + 0.35 * swing,
+                liftM: 0.1 + 0.12 * swing,
                 pitchDeg: 15,
                 tracking: 0,
             },
@@ -125,8 +126,8 @@ export const UPRIGHT_SPIN: Choreography = {
             travelTurnDeg: [0, wrapDegrees(360 * revolutionCount - 180), 0],
             hipHeightM: [0.94, 0.96, 0.96, 0.96, 0.9],
             right: {
-                forwardM: [FREE_FOOT_IN_FRONT.forwardM * extension * 0.7, 0.05, 0.03, 0.02, 0],
-                outM: [0.1 + 0.15 * extension, 0.09, 0.08, 0.08, 0.11],
+                forwardM: [FREE_FOOT_IN_FRONT.forwardM * swing * 0.7, 0.05, 0.03, 0.02, 0],
+                outM: [0.1 + 0.15 * swing, 0.09, 0.08, 0.08, 0.11],
                 liftM: [kneeLiftM, kneeLiftM, 0.8 * kneeLiftM, 0.5 * kneeLiftM, 0.05],
                 turnoutDeg: [25, 20, 15, 10, 0],
                 pitchDeg: [10, freePitchDeg, freePitchDeg, freePitchDeg, 8],
