@@ -7,17 +7,25 @@ import { Text } from '@/components/primitives/text';
 
 import { ControlGroup, type ControlsProps } from './control-group';
 import { DemoHistoryControl } from './demo-history-control';
+import { FullDiskSwitch } from './full-disk-switch';
 
 /** Just past the sensors' retry window. */
 const CLOCK_STEP_S = 61;
+
+const RESTARTS = [
+    { label: 'Restart now', dayCount: 0 },
+    { label: 'Restart tomorrow', dayCount: 1 },
+    // Just past the retention of samples.
+    { label: 'Restart in 91 days', dayCount: 91 },
+];
 
 export function AppControls({ devPlatform, onClose }: ControlsProps) {
     const { clock, foregroundServiceStore } = devPlatform;
     const { isRunning } = useStore(foregroundServiceStore);
 
-    function restartOnNextDay() {
+    function restartAfterDays(dayCount: number) {
         const now = dayjs(clock.getTimeMs());
-        clock.advance(now.add(1, 'day').diff(now));
+        clock.advance(now.add(dayCount, 'day').diff(now));
         return reloadAppAsync();
     }
 
@@ -31,8 +39,10 @@ export function AppControls({ devPlatform, onClose }: ControlsProps) {
                         label: `Advance ${CLOCK_STEP_S} s`,
                         run: () => clock.advance(CLOCK_STEP_S * 1000),
                     },
-                    { label: 'Restart tomorrow', run: restartOnNextDay },
-                    { label: 'Restart now', run: () => reloadAppAsync() },
+                    ...RESTARTS.map(({ label, dayCount }) => ({
+                        label,
+                        run: () => restartAfterDays(dayCount),
+                    })),
                 ]}
             />
             <ListRow
@@ -43,6 +53,7 @@ export function AppControls({ devPlatform, onClose }: ControlsProps) {
                     </Text>
                 }
             />
+            <FullDiskSwitch databaseName={devPlatform.platform.databaseName} />
             <DemoHistoryControl />
         </>
     );

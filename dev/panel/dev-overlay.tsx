@@ -6,6 +6,7 @@ import { Pressable } from '@/components/primitives/pressable';
 
 import type { DevPlatform } from '../dev-platform';
 import { useAutomaticSkater } from '../skater/use-automatic-skater';
+import { useAutomaticToeLift } from '../skater/use-automatic-toe-lift';
 import { ControlPanel } from './control-panel';
 
 /** The component that `registerApp` renders above the screens. */
@@ -13,6 +14,7 @@ export function createDevOverlay(devPlatform: DevPlatform) {
     return function DevOverlay() {
         const [isOpen, setIsOpen] = useState(false);
         useAutomaticSkater(devPlatform);
+        useAutomaticToeLift(devPlatform);
 
         return (
             <>

@@ -5,8 +5,8 @@ import { TECHNIQUES } from '@/catalog/techniques';
 import { FEET } from '@/catalog/terms';
 import { SwitchRow } from '@/components/forms/switch-row';
 import { showToast } from '@/components/toast';
-import { useSessionActions } from '@/hooks/use-live-session';
 import { useProfile } from '@/hooks/use-profile';
+import { useSensorActions } from '@/hooks/use-sensors';
 
 import { parseRecording } from '../../tools/csv/recording';
 import {
@@ -28,13 +28,13 @@ async function pickFileText(): Promise<string | null> {
 export function SkaterControls({ devPlatform, onClose }: ControlsProps) {
     const { link, automaticSkaterStore } = devPlatform;
     const { isEnabled } = useStore(automaticSkaterStore);
-    const { recalibrate } = useSessionActions();
+    const { swapFeet } = useSensorActions();
     const direction = useProfile().data?.expectedDirection ?? 'counterclockwise';
 
     async function replayPickedFile() {
         try {
             const text = await pickFileText();
-            if (text !== null) await replayRecording(parseRecording(text), link, recalibrate);
+            if (text !== null) await replayRecording(parseRecording(text), link, swapFeet);
         } catch (error) {
             showToast(String(error));
         }

@@ -22,7 +22,6 @@ interface Playback {
 
 interface ScheduledPlayback extends Playback {
     rowIndex: number;
-    endMs: number;
 }
 
 export function createStandstillRows(durationMs: number, startMs = 0): RecordingRow[] {
@@ -36,8 +35,8 @@ export function createStandstillRows(durationMs: number, startMs = 0): Recording
 
 /** Moves the arrival clock and each sensor's clock of a recording onto the stream's time. */
 function schedulePlayback(playback: Playback, startMs: number): ScheduledPlayback {
-    const { rows, gapMs } = playback;
-    const arrivalShiftMs = startMs + gapMs - (rows[0]?.arrivalMs ?? 0);
+    const { rows } = playback;
+    const arrivalShiftMs = startMs - (rows[0]?.arrivalMs ?? 0);
     const firstRows: Partial<Record<Foot, RecordingRow>> = {};
     const shiftedRows = rows.map((row) => {
         const firstRow = (firstRows[row.foot] ??= row);
@@ -47,9 +46,7 @@ function schedulePlayback(playback: Playback, startMs: number): ScheduledPlaybac
         const arrivalMs = row.arrivalMs + arrivalShiftMs;
         return { foot: row.foot, frame: { ...row.frame, timestampMs }, arrivalMs };
     });
-    const lastArrivalMs = shiftedRows.at(-1)?.arrivalMs ?? startMs;
-    const endMs = lastArrivalMs + FRAME_INTERVAL_MS + gapMs;
-    return { ...playback, rows: shiftedRows, rowIndex: 0, endMs };
+    return { ...playback, rows: shiftedRows, rowIndex: 0 };
 }
 
 /** An endless recording of both feet: the queued recordings in order, and standstill between. */
@@ -78,23 +75,23 @@ export function createFrameStream() {
                     continue;
                 }
                 rows.push(...readPlayback(current, timeMs));
-                if (current.endMs > timeMs) break;
-                cursorMs = current.endMs;
+                if (current.rowIndex < current.rows.length) break;
+                const lastRow = current.rows.at(-1);
+                if (lastRow) cursorMs = lastRow.arrivalMs + FRAME_INTERVAL_MS;
+                cursorMs += current.gapMs;
                 current.onEnd();
                 current = null;
             }
             return rows;
         },
-        /** Resolves after the last row. No frame is sent for `gapMs` before and after the rows. */
+        /** Resolves at the last row, after which no frame is sent for `gapMs`. */
         play(rows: RecordingRow[], gapMs = 0): Promise<void> {
             return new Promise((onEnd) => queue.push({ rows, gapMs, onEnd }));
         },
         isPlaying: () => current !== null || queue.length > 0,
         stopPlayback(): void {
             for (const playback of queue.splice(0)) playback.onEnd();
-            if (current === null) return;
-            current.rows = current.rows.slice(0, current.rowIndex);
-            current.endMs = (current.rows.at(-1)?.arrivalMs ?? cursorMs) + FRAME_INTERVAL_MS;
+            if (current) current.rows = current.rows.slice(0, current.rowIndex);
         },
     };
 }

@@ -53,7 +53,7 @@ test('a recording arrives whole, with timestamps that continue the standstill', 
     expect(listSteps()).toEqual([10]);
 });
 
-test('a gap separates a recording from the standstill', async () => {
+test('a gap can follow a recording', async () => {
     const { link, listSteps } = await connectLeftSensor();
     await advanceTime(200);
 

@@ -8,7 +8,7 @@ import { createTechniqueRows, type TechniqueOptions } from './movements';
 /** One body and one set of habits for every attempt. */
 const SKATER_SEED = 1;
 
-interface PracticeAttempt extends Pick<TechniqueOptions, 'repetitionCount'> {
+interface PracticeAttempt extends Pick<TechniqueOptions, 'repetitionCount' | 'revolutionCount'> {
     techniqueId: TechniqueId;
     seed: number;
     level: SkillLevel;

@@ -2,18 +2,24 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { getStarterPlan } from '@/catalog/starter-plans';
+import { getTechnique } from '@/catalog/techniques';
+import type { Family } from '@/catalog/terms';
 import { useCurrentTodoItem, useLiveSession } from '@/hooks/use-live-session';
 import { useProfile } from '@/hooks/use-profile';
 import { useTodoList } from '@/hooks/use-todo-list';
 
 import type { DevPlatform } from '../dev-platform';
+import type { TechniqueOptions } from './movements';
 import { createPracticeRows } from './practice-attempts';
 
 /** Also the longest rest between two attempts. */
 const POLL_INTERVAL_MS = 500;
 const FAULT_PROBABILITY = 0.5;
-/** A short set, so that a list which opens with one still gives a detection within 15 s. */
-const FIRST_SET_REPETITION_COUNT = 5;
+/** The first attempt is clean and short, so that its detection comes within 15 s of Start. */
+const FIRST_ATTEMPT_LENGTHS: Partial<Record<Family, TechniqueOptions>> = {
+    set: { repetitionCount: 5 },
+    spin: { revolutionCount: 4 },
+};
 
 /**
  * Skates the current to-do item while a session runs. With the list done it goes round the list,
@@ -35,12 +41,12 @@ export function useAutomaticSkater({ link, automaticSkaterStore }: DevPlatform):
         const isFirstAttempt = attemptCount.current === 0;
         attemptCount.current += 1;
         const rows = createPracticeRows({
+            ...(isFirstAttempt && FIRST_ATTEMPT_LENGTHS[getTechnique(techniqueId).family]),
             techniqueId,
             seed: attemptCount.current,
             level: profile.level,
             direction: profile.expectedDirection,
             faultProbability: isFirstAttempt ? 0 : FAULT_PROBABILITY,
-            repetitionCount: isFirstAttempt ? FIRST_SET_REPETITION_COUNT : undefined,
         });
         void link.play(rows);
     });

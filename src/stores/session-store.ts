@@ -2,7 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Foot } from '@/catalog/terms';
 
-/** `interrupted`: the system suspended or killed the process. */
+/**
+ * - `skater`: nothing is wrong, and the session waits for the skater.
+ * - `interrupted`: the system suspended or killed the process.
+ */
 export type PauseReason = 'skater' | 'checkSensors' | 'interrupted' | 'saveFailed';
 
 /** What the screens show of the open session. It does not change with frames or time. */

@@ -3,7 +3,7 @@ import type { Attempt } from '@/repositories/attempts';
 
 export type SessionEvents = {
     /** The attempt and its samples are committed. */
-    attemptSaved: { attempt: Attempt; isPersonalBest: boolean };
+    attemptSaved: { attempt: Attempt };
     itemCompleted: { techniqueId: TechniqueId };
     /** Follows the `itemCompleted` of the last open item. */
     listCompleted: undefined;

@@ -149,13 +149,13 @@ describe('sensors', () => {
             ['sensorsChanged', 900_000],
         );
 
-        expect(state.pauseReason).toBe('checkSensors');
+        expect(state.pauseReason).toBe('skater');
     });
 
-    test('without reconnect a returning sensor does not resume the session', () => {
+    test('without reconnect a returning sensor leaves an ordinary pause', () => {
         const state = applySteps(CHECKING_SENSORS, ['sensorsChanged', 0]);
 
-        expect(state.pauseReason).toBe('checkSensors');
+        expect(state.pauseReason).toBe('skater');
     });
 });
 

@@ -122,11 +122,14 @@ export function listSilentFeet(state: SessionState, sensors: SessionContext['sen
         .map(({ foot }) => foot);
 }
 
-function resumeIfSensorsReturned(state: SessionState, context: SessionContext): SessionState {
+/** Without a pending `reconnect`, sensors that return leave it to the skater to resume. */
+function resolveSensorCheck(state: SessionState, context: SessionContext): SessionState {
+    if (state.pauseReason !== 'checkSensors') return state;
     if (haveRetriesEnded(state, context.sensors)) return { ...state, isAwaitingSensors: false };
     const haveSensorsReturned =
         context.sensors.some(isSending) && listSilentFeet(state, context.sensors).length === 0;
-    return state.isAwaitingSensors && haveSensorsReturned ? resume(state, context) : state;
+    if (!haveSensorsReturned) return state;
+    return state.isAwaitingSensors ? resume(state, context) : pause(state, 'skater');
 }
 
 function reduceRunning(state: SessionState, event: SessionEvent, context: SessionContext) {
@@ -155,10 +158,10 @@ function reducePaused(state: SessionState, event: SessionEvent, context: Session
             return resume(state, context);
         case 'reconnect':
             return state.pauseReason === 'checkSensors'
-                ? resumeIfSensorsReturned({ ...state, isAwaitingSensors: true }, context)
+                ? resolveSensorCheck({ ...state, isAwaitingSensors: true }, context)
                 : state;
         case 'sensorsChanged':
-            return resumeIfSensorsReturned(state, context);
+            return resolveSensorCheck(state, context);
         case 'pause':
             return { ...state, isAwaitingSensors: false };
         default:

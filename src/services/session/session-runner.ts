@@ -60,7 +60,7 @@ export function createSessionRunner(dependencies: SessionDependencies) {
     function announceAttempt(saved: SavedAttempt): void {
         const { attempt, todoItems, hasCompletedItem } = saved;
         feedback.playAttempt(saved);
-        events.emit('attemptSaved', { attempt, isPersonalBest: attempt.isPersonalBest });
+        events.emit('attemptSaved', { attempt });
         if (!hasCompletedItem || attempt.techniqueId === null) return;
         if (machine.store.getState().pickedItemId === attempt.todoItemId) {
             machine.store.setState({ pickedItemId: null });
