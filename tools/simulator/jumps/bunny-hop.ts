@@ -9,7 +9,7 @@ import { chainLeg, getFreeLeg } from './leg-positions';
 const MIN_FLIGHT_S = 0.1;
 
 function buildTakeoff({ vary, faultId }: ChoreographyContext, extension: number): Phase[] {
-    const holdS = vary.between(0.6, 1.3) * (faultId === 'rushed_entry' ? RUSHED_ENTRY_SCALE : 1);
+    const holdS = vary.between(0.5, 1) * (faultId === 'rushed_entry' ? RUSHED_ENTRY_SCALE : 1);
     const bentHipHeightM = vary.byLevel([0.83, 0.89], [0.76, 0.84]);
     return [
         { name: 'takeoff_edge', durationS: 0.5 * holdS, edges: ['LF'] },
@@ -63,27 +63,27 @@ function buildHop({ vary, faultId }: ChoreographyContext, extension: number): Ph
             left: chainLeg({ ...raised, forwardM: 0 }, { ...SKATING_FOOT, forwardM: 0.06 }),
             right: { forwardM: -0.25, pitchDeg: pickPitchDeg + 10, anchor: [0.8, 0.8, 0.8, 0.4] },
         },
-        {
-            name: 'glide',
-            durationS: 0.35,
-            edges: ['LF'],
-            hipHeightM: 0.85,
-            left: SKATING_FOOT,
-            right: { ...getFreeLeg('trailing', extension), anchor: [0, 0, 0, 0], tracking: 1 },
-        },
     ];
 }
 
-/** With `step_out`, the right foot comes straight back down beside the left one. */
-function buildExit({ faultId }: ChoreographyContext): Phase[] {
-    const glide: Phase = { name: 'glide', durationS: 0.8, edges: ['LF'], hipHeightM: 0.9 };
-    const touchDown: Phase = {
-        name: 'step_out',
-        durationS: 0.14,
-        edges: ['LF', 'RF'],
-        right: { ...SKATING_FOOT, outM: 0.22 },
-    };
-    return faultId === 'step_out' ? [touchDown, { ...glide, edges: ['LF', 'RF'] }] : [glide];
+/** With `two_foot_landing`, the right blade drops flat instead of pushing off. */
+function buildExit({ faultId }: ChoreographyContext, extension: number): Phase[] {
+    const isTwoFooted = faultId === 'two_foot_landing';
+    const rightLeg = isTwoFooted
+        ? { ...SKATING_FOOT, outM: 0.2 }
+        : getFreeLeg('trailing', extension);
+    const edges: Phase['edges'] = isTwoFooted ? ['LF', 'RF'] : ['LF'];
+    return [
+        {
+            name: 'glide',
+            durationS: isTwoFooted ? 0.2 : 0.35,
+            edges,
+            hipHeightM: 0.85,
+            left: SKATING_FOOT,
+            right: { ...rightLeg, anchor: [0, 0, 0, 0], tracking: 1 },
+        },
+        { name: 'glide', durationS: 0.8, edges, hipHeightM: 0.9 },
+    ];
 }
 
 function buildBunnyHop(context: ChoreographyContext): Movement {
@@ -97,7 +97,7 @@ function buildBunnyHop(context: ChoreographyContext): Movement {
             ...markElement({ revolutionCount: 0 }, [
                 ...buildTakeoff(context, extension),
                 ...buildHop(context, extension),
-                ...buildExit(context),
+                ...buildExit(context, extension),
             ]),
         ],
     };
@@ -105,6 +105,6 @@ function buildBunnyHop(context: ChoreographyContext): Movement {
 
 export const BUNNY_HOP: Choreography = {
     hasDirection: false,
-    faultIds: ['step_out', 'rushed_entry', 'low_jump'],
+    faultIds: ['two_foot_landing', 'rushed_entry', 'low_jump'],
     build: buildBunnyHop,
 };

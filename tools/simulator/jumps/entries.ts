@@ -77,7 +77,7 @@ function buildStep(edge: EdgeCode, style: EntryStyle): Phase {
     const beside = { ...SKATING_FOOT, outM: 0.08 };
     return {
         name: 'step',
-        durationS: 0.45,
+        durationS: 0.36,
         edges: [edge],
         [foot]: chainLeg(getFreeLeg('passing', 0.5), beside, SKATING_FOOT),
         [getOtherFoot(foot)]: chainLeg(beside, beside, getFreeLeg('passing', style.extension)),
@@ -146,6 +146,13 @@ export const BACKWARD_GLIDE: Entry = {
     name: 'backward_glide',
     travel: 'backward',
     build: () => [{ name: 'approach', durationS: 0.4, edges: ['LB', 'RB'] }],
+};
+
+/** Steps from LBI onto RBO, as at the end of backward crossovers. */
+export const BACKWARD_STEP: Entry = {
+    name: 'backward_step',
+    travel: 'backward',
+    build: (style, vary) => [...buildApproach('LBI', style, vary), buildStep('RBO', style)],
 };
 
 /** Leaves a counter-clockwise curve on RBO for the opposite curve on LBO. */

@@ -3,6 +3,7 @@ import { markElement } from '../model/phase';
 import { BUNNY_HOP } from './bunny-hop';
 import {
     BACKWARD_GLIDE,
+    BACKWARD_STEP,
     CHANGE_OF_CURVE,
     type Entry,
     FORWARD_PUSH,
@@ -62,7 +63,7 @@ const FORWARD_TAKEOFF = {
         [5, 10],
         [13, 25],
     ],
-    entryHoldS: [0.5, 1.2],
+    entryHoldS: [0.45, 0.95],
     preRotationDeg: [
         [20, 60],
         [45, 120],
@@ -97,7 +98,7 @@ export const JUMP_CHOREOGRAPHIES = {
             [8, 15],
             [14, 28],
         ],
-        entryHoldS: [0.35, 0.85],
+        entryHoldS: [0.35, 0.8],
     }),
     toe_loop: defineJump({
         ...BACKWARD_TAKEOFF,
@@ -107,17 +108,17 @@ export const JUMP_CHOREOGRAPHIES = {
             [5, 12],
             [8, 22],
         ],
-        entryHoldS: [0.35, 0.85],
+        entryHoldS: [0.3, 0.58],
     }),
     loop: defineJump({
         ...BACKWARD_TAKEOFF,
-        entries: [BACKWARD_GLIDE, INSIDE_THREE_TURN, THREE_TURN_AND_STEP],
+        entries: [BACKWARD_GLIDE, BACKWARD_STEP, INSIDE_THREE_TURN],
         buildTakeoff: buildLoopTakeoff,
         edgeDeg: [
             [6, 13],
             [10, 25],
         ],
-        entryHoldS: [0.45, 0.9],
+        entryHoldS: [0.45, 0.85],
     }),
     flip: defineJump({
         ...BACKWARD_TAKEOFF,
@@ -127,7 +128,7 @@ export const JUMP_CHOREOGRAPHIES = {
             [4, 9],
             [5, 16],
         ],
-        entryHoldS: [0.3, 0.8],
+        entryHoldS: [0.3, 0.75],
     }),
     lutz: defineJump({
         ...BACKWARD_TAKEOFF,

@@ -17,8 +17,8 @@ const CARVING_BITE = 0.6;
 /** The curve tightens by this factor in the push, too briefly for the lean to follow. */
 const EDGE_DEEPENING_RANGE = [1.5, 4] as const;
 /** Bending the knee takes at least this long, even when the entry is rushed. */
-const KNEE_BEND_RANGE_S = [0.22, 0.5] as const;
-const MIN_EDGE_HOLD_S = 0.08;
+const KNEE_BEND_RANGE_S = [0.18, 0.5] as const;
+const MIN_EDGE_HOLD_S = 0.05;
 
 interface EdgeOptions {
     edge: EdgeCode;

@@ -9,7 +9,7 @@ type Minimums = Pick<Flight, 'riseMps' | 'fallMps' | 'impactMps' | 'rotationDeg'
 
 /** Only a spin turns as far on the ice, so any clear rise and fall will do. */
 const FULL_TURN: Minimums = {
-    rotationDeg: 200,
+    rotationDeg: 240,
     riseMps: 0.6,
     fallMps: 1.1,
     fallG: 0.3,
@@ -17,7 +17,7 @@ const FULL_TURN: Minimums = {
 };
 /** A waltz jump of 0.15 s rises and lands at 0.74 m/s. */
 const HALF_TURN: Minimums = {
-    rotationDeg: 50,
+    rotationDeg: 65,
     riseMps: 0.55,
     fallMps: 1,
     fallG: 0.45,
@@ -28,7 +28,7 @@ const HOP: Minimums = { rotationDeg: 0, riseMps: 0.45, fallMps: 0.65, fallG: 0.3
 
 /** A single boot also rises and falls in every step, so it has to move like a projectile. */
 const ONE_BOOT_HALF_TURN: Minimums = {
-    rotationDeg: 70,
+    rotationDeg: 90,
     riseMps: 1.1,
     fallMps: 1.7,
     fallG: 0.6,
@@ -42,10 +42,14 @@ const ONE_BOOT_HOP: Minimums = {
     impactMps: 0.9,
 };
 
+/** One boot glides steadily into a jump; if both shake, a small flight is more of the same. */
+const MIN_FALL_TO_NOISE_RATIO = 2.2;
+
 /** A jump this soon after a landing is part of a combination, or the skater is stumbling. */
 const RECOVERY_MS = 3000;
-/** The second jump of a combination is not much lower than the first. */
-const MIN_COMBINATION_FALL_SHARE = 0.8;
+/** The second jump of a combination is lower than the first, but not under these shares of it. */
+const MIN_FULL_TURN_FALL_SHARE = 0.4;
+const MIN_HALF_TURN_FALL_SHARE = 0.7;
 /** No skater takes off again sooner after a landing. */
 const MIN_GROUND_MS = 200;
 
@@ -61,18 +65,28 @@ function meetsMinimums(flight: Flight, minimums: Minimums): boolean {
 }
 
 export function isAirborne(flight: Flight, bootCount: number): boolean {
-    if (flight.direction === null)
-        return meetsMinimums(flight, bootCount === 2 ? HOP : ONE_BOOT_HOP);
-    return (
-        meetsMinimums(flight, FULL_TURN) ||
-        meetsMinimums(flight, bootCount === 2 ? HALF_TURN : ONE_BOOT_HALF_TURN)
-    );
+    const isRotating = flight.direction !== null;
+    if (isRotating && meetsMinimums(flight, FULL_TURN)) return true;
+    if (bootCount === 1)
+        return meetsMinimums(flight, isRotating ? ONE_BOOT_HALF_TURN : ONE_BOOT_HOP);
+    const isAboveNoise = flight.fallMps >= MIN_FALL_TO_NOISE_RATIO * flight.noiseMps;
+    return isAboveNoise && meetsMinimums(flight, isRotating ? HALF_TURN : HOP);
+}
+
+function getGroundMs(a: Flight, b: Flight): number {
+    return Math.max(a.takeoffMs - b.landingMs, b.takeoffMs - a.landingMs);
+}
+
+/** True if both are the same flight, found in two bursts. */
+export function isSameFlight(a: Flight, b: Flight): boolean {
+    return getGroundMs(a, b) < MIN_GROUND_MS;
 }
 
 /** True if `flight` is only a step or a stumble that comes with `jump`, before or after it. */
 export function isSideEffect(flight: Flight, jump: Flight): boolean {
-    const groundMs = Math.max(flight.takeoffMs - jump.landingMs, jump.takeoffMs - flight.landingMs);
-    if (groundMs < MIN_GROUND_MS) return flight.rotationDeg <= jump.rotationDeg;
-    if (groundMs > RECOVERY_MS || meetsMinimums(flight, FULL_TURN)) return false;
-    return flight.fallMps < MIN_COMBINATION_FALL_SHARE * jump.fallMps;
+    if (isSameFlight(flight, jump)) return flight.rotationDeg <= jump.rotationDeg;
+    if (getGroundMs(flight, jump) > RECOVERY_MS) return false;
+    const fallShare = flight.fallMps / jump.fallMps;
+    if (meetsMinimums(flight, FULL_TURN)) return fallShare < MIN_FULL_TURN_FALL_SHARE;
+    return fallShare < MIN_HALF_TURN_FALL_SHARE || meetsMinimums(jump, FULL_TURN);
 }

@@ -1,7 +1,7 @@
 import type { MotionSignals } from '../../signals/motion-signals';
 import type { TimeRange } from '../../signals/signal';
 import type { Candidate, Detector } from '../element-family';
-import { isAirborne, isSideEffect } from './airborne-rules';
+import { isAirborne, isSameFlight, isSideEffect } from './airborne-rules';
 import { createBurstTrigger } from './burst-trigger';
 import { LANDING_MS } from './jump-measurements';
 import { type Flight, locateFlight } from './locate-flight';
@@ -10,6 +10,8 @@ import { type Flight, locateFlight } from './locate-flight';
 const ENTRY_MS = 1200;
 /** A skater who opens up in the air lands up to 400 ms after the rotation has ended. */
 const LOCATE_DELAY_MS = 560;
+/** A take-off follows its toe pick within this time. */
+const PICK_MS = 300;
 
 function createCandidate({ takeoffMs, landingMs, direction, isMirrored }: Flight): Candidate {
     return {
@@ -43,10 +45,21 @@ export function createJumpDetector(
     function examineBurst(burst: TimeRange): void {
         const flight = locateFlight(signals, burst);
         if (!isAirborne(flight, signals.boots.length)) return;
-        const previous = landing ?? reported;
-        if (previous && isSideEffect(flight, previous)) return;
+        if (reported && (isSameFlight(flight, reported) || isSideEffect(flight, reported))) return;
+        if (landing && isSideEffect(flight, landing)) return;
         if (landing && !isSideEffect(landing, flight)) reportLanding();
         landing = flight;
+    }
+
+    function getOldestBurst(): TimeRange | null {
+        return bursts[0] ?? trigger.getOpenBurst();
+    }
+
+    function isComplete({ landingMs, direction }: Flight): boolean {
+        if (signals.endMs < landingMs + LANDING_MS) return false;
+        // A leg that reaches back to pick can pass for a hop, until the jump after it is examined.
+        const nextBurstMs = getOldestBurst()?.startMs ?? Infinity;
+        return direction !== null || nextBurstMs > landingMs + PICK_MS;
     }
 
     function update(): void {
@@ -55,7 +68,7 @@ export function createJumpDetector(
         if (bursts.length > 0 && signals.endMs >= bursts[0].endMs + LOCATE_DELAY_MS) {
             bursts.splice(0, 1).forEach(examineBurst);
         }
-        if (landing && signals.endMs >= landing.landingMs + LANDING_MS) reportLanding();
+        if (landing && isComplete(landing)) reportLanding();
     }
 
     function finish(): void {
@@ -65,7 +78,7 @@ export function createJumpDetector(
     }
 
     function getPendingStartMs(): number | null {
-        return landing?.takeoffMs ?? (bursts[0] ?? trigger.getOpenBurst())?.startMs ?? null;
+        return landing?.takeoffMs ?? getOldestBurst()?.startMs ?? null;
     }
 
     return { update, finish, getPendingStartMs };

@@ -21,8 +21,8 @@ export const JUMP_FEATURE_SPREADS: Quantities = {
     /** None in a bunny hop, half a turn in a waltz jump, and a turn or more in the others. */
     rotationDeg: 35,
     /** Net rotation of the entry, and its fastest part: a flip has a turn, a lutz has none. */
-    entryYawDeg: 30,
-    entryTurnDeg: 25,
+    entryYawDeg: 26,
+    entryTurnDeg: 20,
     /** 1 for the forward take-off of a waltz jump or an axel, and -1 for a backward one. */
     travel: 0.35,
     /** The right boot swings forward in a salchow, and glides backward in a loop. */
@@ -49,6 +49,8 @@ const ENTRY_TURN_STEP_MS = 100;
 /** Signals this long after the landing help to find the vertical. */
 const LEAD_OUT_MS = 600;
 
+/** An edge and the wind-up of the body give this much yaw in an entry that has no turn. */
+const EDGE_YAW_DEG = 30;
 /** Larger values say no more about the kind of jump. */
 const MAX_ROTATION_DEG = 360;
 const MAX_ENTRY_YAW_DEG = 140;
@@ -90,7 +92,7 @@ function describeRotation(
 ): Quantities {
     const startMs = span.coreStartMs - ENTRY_START_MS;
     const endMs = span.coreStartMs - ENTRY_END_MS;
-    let turnDeg = 0;
+    let turnDeg = EDGE_YAW_DEG;
     for (let timeMs = startMs; timeMs + ENTRY_TURN_MS <= endMs; timeMs += ENTRY_TURN_STEP_MS) {
         turnDeg = Math.max(turnDeg, getYawDeg(timeMs, timeMs + ENTRY_TURN_MS));
     }
@@ -99,7 +101,7 @@ function describeRotation(
             MAX_ROTATION_DEG,
             getYawDeg(span.coreStartMs - 300, span.coreEndMs + 150),
         ),
-        entryYawDeg: Math.min(MAX_ENTRY_YAW_DEG, Math.max(0, getYawDeg(startMs, endMs))),
+        entryYawDeg: Math.min(MAX_ENTRY_YAW_DEG, Math.max(EDGE_YAW_DEG, getYawDeg(startMs, endMs))),
         entryTurnDeg: Math.min(MAX_ENTRY_TURN_DEG, turnDeg),
     };
 }

@@ -1,15 +1,11 @@
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
 import { SLOW_STEP_MS } from '../../signals/signal';
 import { estimateSpeedMps } from '../../signals/skating-measures';
-import {
-    averageBoots,
-    getChange,
-    getMax,
-    getMean,
-    getMeanAbsolute,
-} from '../../signals/statistics';
+import { getChange, getMean, getMeanAbsolute } from '../../signals/statistics';
 import { DEGREES_PER_RADIAN } from '../../units';
 import type { ElementSpan, Quantities } from '../element-family';
+import { getLiftBalance } from '../free-foot';
+import { getHeadingChangeDeg } from '../rotation';
 import { findGlidingBoot, MAX_FLIGHT_MS } from './locate-flight';
 import { getTakeoffTravel } from './takeoff-travel';
 
@@ -23,16 +19,14 @@ const SEARCH_STEP_MS = 2 * SLOW_STEP_MS;
 /** A swinging boot passes through any angle, so a state has to last this long. */
 const STATE_MS = 160;
 
-/** On the ice the force runs along the boot's z axis, whatever the lean. A free boot is tilted. */
-const MAX_SUPPORT_TILT_DEG = 9;
-/** A skater whose boots are both tilted this far has fallen. */
-const MIN_FALL_TILT_DEG = 50;
+const MAX_ROLL_GAP_DEG = 8;
+const MAX_PITCH_GAP_DEG = 5;
+/** On the ice the force runs along a boot's z axis. This far from it on both, the skater is down. */
+const MIN_FALL_TILT_DEG = 65;
 /** A landing edge curves by less than this; more is a step-out or a spin-out. */
 const MAX_LANDING_YAW_DEG = 130;
 /** Faster than any held edge, and slower than any entry turn. */
 const MIN_TURN_RATE_DPS = 140;
-/** The shock of a blade that is set down. */
-const MIN_STEP_IMPACT_G = 1.7;
 
 /** The take-off edge and the landing edge add about this much to the jump's own rotation. */
 const EDGE_YAW_DEG = 35;
@@ -48,8 +42,28 @@ function getForceTiltDeg(boot: BootSignals, startMs: number): number {
     return Math.atan2(sidewaysG, getMean(boot.forceZG, startMs, endMs)) * DEGREES_PER_RADIAN;
 }
 
-function isOnTwoFeet({ left, right }: MotionSignals, startMs: number): boolean {
-    return [left, right].every((boot) => getForceTiltDeg(boot, startMs) < MAX_SUPPORT_TILT_DEG);
+function hasFallen({ left, right }: MotionSignals, startMs: number): boolean {
+    return [left, right].every((boot) => getForceTiltDeg(boot, startMs) > MIN_FALL_TILT_DEG);
+}
+
+/** Two blades on the ice stand alike. A free boot differs from the skating one, or is moving. */
+function isOnTwoFeet(signals: MotionSignals, startMs: number): boolean {
+    const endMs = startMs + STATE_MS;
+    const getGap = (channel: keyof BootSignals) =>
+        Math.abs(
+            getMean(signals.left[channel], startMs, endMs) -
+                getMean(signals.right[channel], startMs, endMs),
+        );
+    return (
+        getGap('rollDeg') < MAX_ROLL_GAP_DEG &&
+        getGap('pitchDeg') < MAX_PITCH_GAP_DEG &&
+        Math.abs(
+            getChange(signals.left.pitchDeg, startMs, endMs) -
+                getChange(signals.right.pitchDeg, startMs, endMs),
+        ) <
+            MAX_PITCH_GAP_DEG / 2 &&
+        Math.abs(getLiftBalance(signals, startMs, endMs)) < 0.5
+    );
 }
 
 function measureLandingHoldMs(signals: MotionSignals, landingMs: number): number {
@@ -61,13 +75,10 @@ function measureLandingHoldMs(signals: MotionSignals, landingMs: number): number
             landingMs + SEARCH_STEP_MS,
             timeMs + STATE_MS,
         );
-        const hasFallen = signals.boots.every(
-            (boot) => getForceTiltDeg(boot, timeMs) > MIN_FALL_TILT_DEG,
-        );
         if (
             isOnTwoFeet(signals, timeMs) ||
-            yawDeg > MAX_LANDING_YAW_DEG ||
-            (hasFallen && signals.boots.length === 2)
+            hasFallen(signals, timeMs) ||
+            yawDeg > MAX_LANDING_YAW_DEG
         ) {
             return holdMs - SEARCH_STEP_MS;
         }
@@ -75,29 +86,31 @@ function measureLandingHoldMs(signals: MotionSignals, landingMs: number): number
     return LANDING_MS;
 }
 
-/** The time since the last turn, step or push. */
+/** The time since the last turn, or since the skater last stood on two feet to step or push. */
 function measureEntryHoldMs(signals: MotionSignals, boot: BootSignals, takeoffMs: number): number {
+    // The search runs backward, from a take-off that turns and may be on two feet.
     let isBeforePivot = false;
-    let hasLiftedFoot = false;
+    let isBeforeOneFoot = false;
     const lastMs = Math.min(MAX_ENTRY_HOLD_MS, takeoffMs - signals.startMs);
     for (let holdMs = PIVOT_MS; holdMs < lastMs; holdMs += SEARCH_STEP_MS) {
         const endMs = takeoffMs - holdMs;
-        const startMs = endMs - SEARCH_STEP_MS;
-        const isTurning = Math.abs(getMean(boot.yawRateDps, startMs, endMs)) > MIN_TURN_RATE_DPS;
-        const isStepping = getMax(boot.impactG, startMs, endMs) > MIN_STEP_IMPACT_G;
+        const yawRateDps = getMean(boot.yawRateDps, endMs - SEARCH_STEP_MS, endMs);
+        const isTurning = Math.abs(yawRateDps) > MIN_TURN_RATE_DPS;
         const isTwoFooted = isOnTwoFeet(signals, endMs - STATE_MS);
-        if (isBeforePivot && (isTurning || isStepping || (isTwoFooted && hasLiftedFoot)))
-            return holdMs;
-        isBeforePivot ||= !isTurning && !isStepping;
-        hasLiftedFoot ||= isBeforePivot && !isTwoFooted;
+        if ((isTurning && isBeforePivot) || (isTwoFooted && isBeforeOneFoot)) return holdMs;
+        isBeforePivot ||= !isTurning;
+        isBeforeOneFoot ||=
+            isBeforePivot && !isTwoFooted && getLiftBalance(signals, endMs - STATE_MS, endMs) !== 0;
     }
     return MAX_ENTRY_HOLD_MS;
 }
 
 /** Every jump lands backward, so a forward take-off has a half revolution and a backward one none. */
 function countRevolutions(signals: MotionSignals, span: ElementSpan): number {
-    const yawDeg = averageBoots(signals, (boot) =>
-        getChange(boot.headingDeg, span.coreStartMs - PIVOT_MS, span.coreEndMs + STATE_MS),
+    const yawDeg = getHeadingChangeDeg(
+        signals,
+        span.coreStartMs - PIVOT_MS,
+        span.coreEndMs + STATE_MS,
     );
     const turnCount = Math.max(0, Math.abs(yawDeg) - EDGE_YAW_DEG) / 360;
     const nearestCount = Math.round(2 * turnCount) / 2;

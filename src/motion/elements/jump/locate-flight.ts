@@ -39,13 +39,15 @@ export interface Flight {
     direction: Direction | null;
     /** True if the skater lands on the left foot. */
     isMirrored: boolean;
-    /** Rotation in the air, as a magnitude. */
+    /** From the push to the landing, as a magnitude. */
     rotationDeg: number;
     /** Upward velocity that both boots gain at the take-off and lose in the air. */
     riseMps: number;
     fallMps: number;
     /** Downward velocity that the ice takes from the landing boot. */
     impactMps: number;
+    /** Range of the vertical velocity of the steadier boot before the take-off. */
+    noiseMps: number;
 }
 
 function findBestTimeMs(startMs: number, endMs: number, getScore: (timeMs: number) => number) {
@@ -89,6 +91,10 @@ function findDirection(signals: MotionSignals, startMs: number, endMs: number): 
     return yawDeg > 0 ? 'counterclockwise' : 'clockwise';
 }
 
+function getRangeMps({ climbMps }: LevelledBoot, startMs: number, endMs: number): number {
+    return getMax(climbMps, startMs, endMs) - getMin(climbMps, startMs, endMs);
+}
+
 function measureFlight(
     boots: LevelledBoot[],
     landingBoot: LevelledBoot,
@@ -99,10 +105,13 @@ function measureFlight(
     const getDropMps = ({ climbMps }: LevelledBoot, startMs: number, endMs: number) =>
         getMax(climbMps, takeoffMs - 100, apexMs) - getMin(climbMps, startMs, endMs);
     return {
-        rotationDeg: Math.abs(getChange(landingBoot.headingDeg, takeoffMs, landingMs)),
+        rotationDeg: Math.abs(getChange(landingBoot.headingDeg, takeoffMs - 120, landingMs)),
         riseMps: Math.min(...boots.map((boot) => getDropMps(boot, takeoffMs - 300, takeoffMs))),
         fallMps: Math.min(...boots.map((boot) => getDropMps(boot, apexMs, landingMs + 40))),
         impactMps: getChange(landingBoot.climbMps, landingMs - 40, landingMs + 60),
+        noiseMps: Math.min(
+            ...boots.map((boot) => getRangeMps(boot, takeoffMs - 600, takeoffMs - 150)),
+        ),
     };
 }
 
@@ -112,13 +121,17 @@ export function locateFlight(signals: MotionSignals, burst: TimeRange): Flight {
     const direction = findDirection(signals, earliestMs + 100, burst.endMs + 100);
     const view = direction === 'clockwise' ? signals.mirrored : signals;
     const boots = view.boots.map((boot) => levelBoot(boot, earliestMs - LEAD_IN_MS, view.endMs));
-    const takeoffMs = findBestTimeMs(earliestMs, burst.endMs - 2 * CONTACT_MS, (timeMs) =>
-        boots.reduce((sum, boot) => sum + scoreTakeoff(boot, timeMs), 0),
-    );
+    const findTakeoffMs = (risingBoots: LevelledBoot[]) =>
+        findBestTimeMs(earliestMs, burst.endMs - 2 * CONTACT_MS, (timeMs) =>
+            risingBoots.reduce((sum, boot) => sum + scoreTakeoff(boot, timeMs), 0),
+        );
 
-    // A rotating jump lands on the right foot of `view`, and a hop on the foot that was free.
-    const hopsFromRight = direction === null && findGlidingBoot(view, takeoffMs) === view.right;
-    const landingBoot = boots[hopsFromRight ? 0 : boots.length - 1];
+    // A rotating jump lands on the right foot of `view`. A hop lands on the foot that was free,
+    // whose swing is larger than the hop, so the other foot alone times its take-off.
+    const roughMs = findTakeoffMs(boots);
+    const hopsFromRight = direction === null && findGlidingBoot(view, roughMs) === view.right;
+    const [leavingBoot, landingBoot = leavingBoot] = hopsFromRight ? [...boots].reverse() : boots;
+    const takeoffMs = direction ? roughMs : findTakeoffMs([leavingBoot]);
     const latestMs = takeoffMs + (direction ? MAX_FLIGHT_MS : MAX_HOP_FLIGHT_MS);
     const landingMs = findBestTimeMs(
         takeoffMs + MIN_FLIGHT_MS,
