@@ -23,6 +23,8 @@ function createSharedOptions(platform) {
         transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
         moduleNameMapper: {
             '^@/(.*)$': '<rootDir>/src/$1',
+            // The CommonJS entry of three is deprecated, and tests use only its math classes.
+            '^three$': '<rootDir>/node_modules/three/build/three.core.js',
             '^lucide-react-native/icons/(.*)$':
                 '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
         },
