@@ -39,7 +39,7 @@ export interface PracticeOptions extends RecordingOptions {
 }
 
 /** The ground truth grows as `rows` is read, and runs a few seconds ahead of it. */
-export interface PracticeStream extends GroundTruth {
+interface PracticeStream extends GroundTruth {
     rows: Generator<SimulatedRow>;
 }
 

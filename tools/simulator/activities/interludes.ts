@@ -112,6 +112,7 @@ export function createStumble({ vary }: ChoreographyContext): Movement {
     const recovery = repeatPhases(vary.integer(2, 4), (index) => {
         const step: Phase = {
             name: 'recover',
+            blendS: 0.12,
             durationS: vary.between(0.24, 0.38),
             curveDps: vary.between(-40, 40),
             left: { forwardM: -0.08, turnoutDeg: 10, edgeDeg: vary.between(-8, 12) },

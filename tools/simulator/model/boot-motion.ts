@@ -8,7 +8,7 @@ import type { Skater } from '../skater';
 import { type BodyFrame, rotateVector, type Vector2 } from './body-motion';
 import { createOscillation, type Oscillation } from './oscillation';
 import type { FootValues } from './phase';
-import { getAngleDeg, getSmoothStep, RADIANS_PER_DEGREE } from './physics';
+import { clamp, getAngleDeg, getSmoothStep, RADIANS_PER_DEGREE } from './physics';
 import { BODY_DIMENSIONS, type BootPose, type Contact, FOOT_SIDES, type Quaternion } from './pose';
 import type { ChannelValues } from './timeline';
 
@@ -22,6 +22,8 @@ const MIN_STEERING_MPS = 0.15;
 const MAX_STEERING_SLOPE = 1.8;
 /** Time constant of each of the two low-pass stages that give steering the inertia of a boot. */
 const STEERING_LAG_S = 0.015;
+/** The rate of the fastest swizzle. A blade whose path turns faster than this skids. */
+const MAX_STEERING_DPS = 230;
 /** Time constant with which a foot returns to its place after `bite` or `anchor` held it back. */
 const LAG_RECOVERY_S = 0.2;
 /** The rocker keeps the middle of the blade near the ice at small pitch angles. */
@@ -162,7 +164,12 @@ export class BootMotion {
             (alongMps ** 4 + (acrossMps / MAX_STEERING_SLOPE) ** 4 + MIN_STEERING_MPS ** 4);
         const gain = 1 - Math.exp(-this.stepS / STEERING_LAG_S);
         const stagesDeg = this.steeringStagesDeg;
-        stagesDeg[0] += gain * (tracking * getAngleDeg(slope) - stagesDeg[0]);
+        const maxStepDeg = MAX_STEERING_DPS * this.stepS;
+        stagesDeg[0] += clamp(
+            gain * (tracking * getAngleDeg(slope) - stagesDeg[0]),
+            -maxStepDeg,
+            maxStepDeg,
+        );
         stagesDeg[1] += gain * (stagesDeg[0] - stagesDeg[1]);
         return stagesDeg[1];
     }

@@ -20,7 +20,7 @@ export const SET_FAULT_IDS: readonly FaultId[] = [
 ];
 
 /** What every repeating technique varies. A scale is 1 for a typical, fault-free attempt. */
-export interface SetStyle {
+interface SetStyle {
     /** One entry per repetition. */
     periodScales: number[];
     swingScales: { left: number; right: number };

@@ -9,7 +9,7 @@ const MAX_GLIDE_CURVE_DPS = 22;
 /** Speed that friction takes between two pushes, and that the next push restores. */
 const GLIDE_LOSS_MPS = 0.15;
 /** Under this speed the pushing blade is set at an angle, as it has no path to follow. */
-const STANDING_START_MPS = 1.2;
+const MIN_CARVING_MPS = 1.2;
 /** A leg reverses over about twice this time, however short the glide between two pushes is. */
 const STROKE_BLEND_S = 0.14;
 
@@ -54,9 +54,7 @@ function createStroke(stroke: Stroke): Phase[] {
                 turnoutDeg: stroke.pushTurnoutShare * turnoutDeg,
                 pitchDeg: [0, stroke.toePushDeg],
                 edgeDeg: pushEdgeDeg,
-                tracking: stroke.isStandingStart
-                    ? 0
-                    : [stroke.pushTracking, 0.4 * stroke.pushTracking],
+                tracking: [stroke.pushTracking, 0.4 * stroke.pushTracking],
             },
         },
         {
@@ -85,7 +83,7 @@ function createStroke(stroke: Stroke): Phase[] {
             speedMps: speedMps - GLIDE_LOSS_MPS,
             curveDps: 0,
             hipHeightM,
-            left: { outM: 0.07, tracking: 1 },
+            left: { outM: 0.07, tracking: stroke.pushTracking },
             right: { ...SKATING_FOOT, outM: 0.06, liftM: 0.03 },
         },
     ];
@@ -126,12 +124,13 @@ export function createStrokes(
 
     return periodScales.map((periodScale, index) => {
         const isRightPush = index % 2 === 0;
-        const isAccelerating = startMps + index * gainMps < targetMps;
+        const initialMps = Math.min(targetMps, startMps + index * gainMps);
+        const isSlow = initialMps < MIN_CARVING_MPS;
         const swingScale = isRightPush ? swingScales.right : swingScales.left;
         const phases = createStroke({
             periodS: periodScale * (isPowerStroking ? powerPeriodS : glidingPeriodS),
-            pushS: isAccelerating ? 2 * pushS : pushS,
-            pushTracking,
+            pushS: initialMps < targetMps ? 2 * pushS : pushS,
+            pushTracking: isSlow ? 0 : pushTracking,
             pushTurnoutShare,
             speedMps: Math.min(targetMps, startMps + (index + 1) * gainMps) + GLIDE_LOSS_MPS,
             curveDps: edgeScale * glideCurveDps + (isRightPush ? lapCurveDps : -lapCurveDps),
@@ -140,7 +139,7 @@ export function createStrokes(
             pushEdgeDeg: edgeScale * (pushEdgeDeg - glideEdgeDeg / 2),
             toePushDeg,
             hipHeightM,
-            isStandingStart: index === 0 && startMps < STANDING_START_MPS,
+            isStandingStart: index === 0 && isSlow,
         });
         return isRightPush ? phases : phases.map(mirrorPhase);
     });

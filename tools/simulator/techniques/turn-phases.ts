@@ -10,7 +10,7 @@ const CUSP_PITCH_DEG = 4;
 /** Each foot turns this far in the fastest phase of a step. */
 const STEP_TURN_DEG = 110;
 
-export interface ThreeTurn {
+interface ThreeTurn {
     foot: Foot;
     /** Rotation rate against the path at the cusp. */
     peakDps: number;

@@ -77,7 +77,14 @@ export function addExit(
             },
             [getOtherFoot(foot)]: { edgeDeg: [TOUCH_DOWN_ROLL_DEG, -TOUCH_DOWN_ROLL_DEG / 2, 0] },
         };
-        check[foot] = { ...check[foot], forwardM: -0.12, liftM: 0.07, turnoutDeg: 10, pitchDeg: 8 };
+        check[foot] = {
+            ...check[foot],
+            forwardM: -0.12,
+            liftM: 0.07,
+            turnoutDeg: 10,
+            pitchDeg: 8,
+            tracking: 0,
+        };
         return [...turn.slice(0, -1), check, touchDown];
     }
     const lower: Phase[] =
