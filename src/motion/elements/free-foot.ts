@@ -2,15 +2,15 @@ import type { BootSignals, MotionSignals } from '../signals/motion-signals';
 import { getMean } from '../signals/statistics';
 
 /** A blade on the ice is level within the first angle; a free foot hangs beyond the second. */
-const LEVEL_PITCH_DEG = 4;
-const HANGING_PITCH_DEG = 12;
-/** Only a blade on the ice vibrates. The ratios bound "alike" and "clearly quieter". */
-const EQUAL_VIBRATION_RATIO = 1.4;
-const FREE_VIBRATION_RATIO = 2.4;
+const LEVEL_PITCH_DEG = 3;
+const HANGING_PITCH_DEG = 10;
+/** Only a blade on the ice vibrates, but a looser strap alone can double a sensor's reading. */
+const EQUAL_VIBRATION_RATIO = 2.2;
+const FREE_VIBRATION_RATIO = 4;
 /** Sensor noise, added to both boots so that two quiet boots compare as equal. */
-const VIBRATION_FLOOR_G = 0.01;
+const VIBRATION_FLOOR_G = 0.005;
 
-export interface BootContact {
+interface BootContact {
     pitchDeg: number;
     vibrationG: number;
 }
@@ -23,7 +23,7 @@ function getRamp(value: number, start: number, end: number): number {
  * Evidence from 0 to 1 that `boot` is off the ice while `other` is on it. Either sign is enough,
  * since a free foot may be held level and a sensor may filter vibration out.
  */
-export function getLiftEvidence(boot: BootContact, other: BootContact | undefined): number {
+function getLiftEvidence(boot: BootContact, other: BootContact | undefined): number {
     const pitchDeg = Math.abs(boot.pitchDeg) - Math.abs(other?.pitchDeg ?? 0);
     const pitchEvidence = getRamp(pitchDeg, LEVEL_PITCH_DEG, HANGING_PITCH_DEG);
     if (!other || pitchDeg < -LEVEL_PITCH_DEG) return pitchEvidence;

@@ -1,6 +1,6 @@
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
 import { SLOW_STEP_MS } from '../../signals/signal';
-import { getChange, getMean } from '../../signals/statistics';
+import { getChange, getMaxAbsolute, getMean } from '../../signals/statistics';
 import type { Candidate, Detector } from '../element-family';
 import { getLiftBalance } from '../free-foot';
 import { describeRotation } from '../rotation';
@@ -13,12 +13,19 @@ const MIN_RATE_DPS = 8;
 const MAX_RATE_DPS = 125;
 /** A larger change from one block to the next is a push or a step. */
 const MAX_RATE_CHANGE_DPS = 35;
-const MIN_LIFT_EVIDENCE = 0.5;
-/** Two seconds, less the blocks in which the foot lifts and returns. */
-const MIN_HOLD_MS = 1800;
-/** The glide of a stroke can last about as long, but is shorter than this and curves less. */
-const MAX_STROKE_GLIDE_MS = 2200;
-const MAX_STROKE_CURVE_DEG = 48;
+/** A block needs a hint of a free foot, and the whole hold needs more than a hint. */
+const MIN_BLOCK_LIFT_EVIDENCE = 0.15;
+const MIN_HOLD_LIFT_EVIDENCE = 0.4;
+/** The foot is off the ice for about this long at each end before its lift shows. */
+const UNSEEN_LIFT_MS = 200;
+const MIN_HOLD_MS = 2000;
+/** The glide of a stroke can last as long, but is shorter than this and curves less. */
+const MAX_STROKE_GLIDE_MS = 2800;
+const MAX_STROKE_CURVE_DEG = 70;
+/** In stroking, the gliding boot has pushed within the first time or pushes within the second. */
+const PUSH_BEFORE_MS = 2000;
+const PUSH_AFTER_MS = 800;
+const MIN_PUSH_RATE_DPS = 60;
 /** Longer holds are reported in parts, because the signals do not remember more. */
 const MAX_HOLD_MS = 30_000;
 
@@ -38,7 +45,7 @@ function isCurving(rateDps: number): boolean {
 function readBlock(signals: MotionSignals, startMs: number, endMs: number): Hold | null {
     const { boots } = signals;
     const liftBalance = boots.length === 2 ? getLiftBalance(signals, startMs, endMs) : 1;
-    if (Math.abs(liftBalance) < MIN_LIFT_EVIDENCE) return null;
+    if (Math.abs(liftBalance) < MIN_BLOCK_LIFT_EVIDENCE) return null;
     const boot = boots[liftBalance > 0 ? 0 : 1];
     const rateDps = getMean(boot.yawRateDps, startMs, endMs);
     return isCurving(rateDps) ? { boot, startMs, endMs, rateDps } : null;
@@ -53,38 +60,70 @@ function continuesHold(hold: Hold, block: Hold): boolean {
     );
 }
 
+function isStrokeGlide({ boot, startMs, endMs }: Hold): boolean {
+    if (endMs - startMs >= MAX_STROKE_GLIDE_MS) return false;
+    if (Math.abs(getChange(boot.headingDeg, startMs, endMs)) >= MAX_STROKE_CURVE_DEG) return false;
+    const beforeDps = getMaxAbsolute(boot.yawRateDps, startMs - PUSH_BEFORE_MS, startMs);
+    const afterDps = getMaxAbsolute(boot.yawRateDps, endMs, endMs + PUSH_AFTER_MS);
+    return Math.max(beforeDps, afterDps) > MIN_PUSH_RATE_DPS;
+}
+
+function createCandidate(signals: MotionSignals, hold: Hold): Candidate | null {
+    const liftEvidence = Math.abs(getLiftBalance(signals, hold.startMs, hold.endMs));
+    if (signals.boots.length === 2 && liftEvidence < MIN_HOLD_LIFT_EVIDENCE) return null;
+    if (isStrokeGlide(hold)) return null;
+    const startMs = hold.startMs - UNSEEN_LIFT_MS;
+    const endMs = hold.endMs + UNSEEN_LIFT_MS;
+    return {
+        startMs,
+        endMs,
+        coreStartMs: startMs,
+        coreEndMs: endMs,
+        ...describeRotation(hold.rateDps),
+    };
+}
+
 /** Finds a steady curve on one foot. It works below the segment rule's thresholds. */
 export function createGlideDetector(
     signals: MotionSignals,
     onCandidate: (candidate: Candidate) => void,
 ): Detector {
     let hold: Hold | null = null;
+    /** Waits for `PUSH_AFTER_MS`, which shows whether it was part of a stroke. */
+    let endedHold: Hold | null = null;
     let blockEndMs = signals.endMs + BLOCK_MS;
 
-    function finish(): void {
-        if (!hold) return;
-        const { boot, startMs, endMs, rateDps } = hold;
+    function reportEndedHold(): void {
+        const candidate = endedHold && createCandidate(signals, endedHold);
+        endedHold = null;
+        if (candidate) onCandidate(candidate);
+    }
+
+    function endHold(): void {
+        if (hold && hold.endMs - hold.startMs + 2 * UNSEEN_LIFT_MS >= MIN_HOLD_MS) endedHold = hold;
         hold = null;
-        if (endMs - startMs < MIN_HOLD_MS) return;
-        const curveDeg = Math.abs(getChange(boot.headingDeg, startMs, endMs));
-        if (endMs - startMs < MAX_STROKE_GLIDE_MS && curveDeg < MAX_STROKE_CURVE_DEG) return;
-        const span = { startMs, endMs, coreStartMs: startMs, coreEndMs: endMs };
-        onCandidate({ ...span, ...describeRotation(rateDps) });
     }
 
     function update(): void {
         const nowMs = signals.endMs;
         if (nowMs < blockEndMs) return;
         blockEndMs = nowMs + BLOCK_MS;
+        if (endedHold && nowMs - endedHold.endMs >= PUSH_AFTER_MS) reportEndedHold();
         const block = readBlock(signals, nowMs - BLOCK_MS, nowMs);
         if (hold && block && continuesHold(hold, block)) {
             hold.endMs = nowMs;
             hold.rateDps = block.rateDps;
-            return;
+        } else {
+            endHold();
+            hold = block;
         }
-        finish();
-        hold = block;
     }
 
-    return { update, finish, getPendingStartMs: () => hold?.startMs ?? null };
+    function finish(): void {
+        reportEndedHold();
+        endHold();
+        reportEndedHold();
+    }
+
+    return { update, finish, getPendingStartMs: () => (endedHold ?? hold)?.startMs ?? null };
 }

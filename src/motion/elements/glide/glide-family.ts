@@ -6,7 +6,7 @@ import { findSkatingBoot } from '../free-foot';
 import { createGlideDetector } from './glide-detector';
 
 /** Stepping onto and off the edge is not part of its steadiness. */
-const TRANSITION_MS = 300;
+const TRANSITION_MS = 500;
 /** Averages out a wobble of 2 Hz and more, which the balance subscore covers. */
 const RATE_SMOOTHING_MS = 400;
 

@@ -3,6 +3,7 @@ import type { Candidate, Detector } from '../element-family';
 import { describeRotation, getLatestYawRateDps } from '../rotation';
 import {
     findCusp,
+    getEdgeRatesDps,
     getFootChangeRatio,
     getFootOpeningDeg,
     getHeadingStepDeg,
@@ -19,6 +20,8 @@ const SETTLE_MS = 1200;
 const FOOT_SEARCH_MS = 600;
 /** Below the slowest turn of a beginner, above the swing of a slow stroke or crossover. */
 const MIN_PEAK_RATE_DPS = 150;
+/** Rotation that goes on at this share of the peak is a pivot or a spin, not a turn. */
+const MAX_EDGE_RATE_SHARE = 0.6;
 /** Half a revolution less the error; a hockey stop or a slalom curve turns about 90°. */
 const MIN_STEP_DEG = 130;
 /** The part of the step that the curve does not explain; crossovers have little of it. */
@@ -49,12 +52,15 @@ function findTurnCore(view: MotionSignals, peakMs: number): TurnCore | null {
     const cusps = view.boots.map((boot) =>
         findCusp(boot, peakMs - FOOT_SEARCH_MS, peakMs + FOOT_SEARCH_MS),
     );
-    if (cusps.every((cusp) => cusp.peakRateDps < MIN_PEAK_RATE_DPS)) return null;
+    const peakRateDps = Math.max(...cusps.map((cusp) => cusp.peakRateDps));
+    if (peakRateDps < MIN_PEAK_RATE_DPS) return null;
     const core = {
         coreStartMs: Math.min(...cusps.map((cusp) => cusp.startMs)),
         coreEndMs: Math.max(...cusps.map((cusp) => cusp.endMs)),
     };
     if (core.coreStartMs - view.startMs < MIN_VISIBLE_ENTRY_MS) return null;
+    const { entryDps, exitDps } = getEdgeRatesDps(view, core);
+    if (Math.max(entryDps, exitDps) > MAX_EDGE_RATE_SHARE * peakRateDps) return null;
     const stepsDeg = view.boots.map((boot) => getHeadingStepDeg(boot, core));
     if (Math.min(...stepsDeg) < MIN_STEP_DEG || Math.max(...stepsDeg) > MAX_STEP_DEG) return null;
     return getTwistDeg(view, core) >= MIN_TWIST_DEG ? core : null;

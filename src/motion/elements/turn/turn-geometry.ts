@@ -51,14 +51,18 @@ export function getHeadingStepDeg(boot: BootSignals, { coreStartMs, coreEndMs }:
     );
 }
 
+/** The yaw rates of the entry and the exit; 0 for one that lies outside the data. */
+export function getEdgeRatesDps(signals: MotionSignals, { coreStartMs, coreEndMs }: TurnCore) {
+    return {
+        entryDps: getMeanYawRateDps(signals, coreStartMs - EDGE_WINDOW_MS, coreStartMs) || 0,
+        exitDps: getMeanYawRateDps(signals, coreEndMs, coreEndMs + EDGE_WINDOW_MS) || 0,
+    };
+}
+
 /** The yaw rate of the curve that the turn sits on. */
-export function getCurveRateDps(
-    signals: MotionSignals,
-    { coreStartMs, coreEndMs }: TurnCore,
-): number {
-    const beforeDps = getMeanYawRateDps(signals, coreStartMs - EDGE_WINDOW_MS, coreStartMs) || 0;
-    const afterDps = getMeanYawRateDps(signals, coreEndMs, coreEndMs + EDGE_WINDOW_MS) || 0;
-    return (beforeDps + afterDps) / 2;
+export function getCurveRateDps(signals: MotionSignals, core: TurnCore): number {
+    const { entryDps, exitDps } = getEdgeRatesDps(signals, core);
+    return (entryDps + exitDps) / 2;
 }
 
 /** The part of the heading step that the curve does not explain. */

@@ -9,8 +9,9 @@ import { EDGE_WINDOW_MS } from './turn-geometry';
 
 const MAX_EXIT_HOLD_MS = 1200;
 const HOLD_STEP_MS = 3 * SLOW_STEP_MS;
-/** Lift evidence above this means that one foot is off the ice. */
-const ONE_FOOT_EVIDENCE = 0.5;
+/** Lift evidence above the first means that a foot is up, and below the second that it is down. */
+const LIFTED_EVIDENCE = 0.8;
+const LOWERED_EVIDENCE = 0.15;
 /** A foot set down to catch the balance; gliding stays well below it. */
 const TOUCH_DOWN_G = 2;
 /** The skater should have stopped the rotation within this time after the cusp. */
@@ -22,12 +23,13 @@ function measureExitHoldMs(signals: MotionSignals, coreEndMs: number): number {
     for (let heldMs = 0; heldMs < MAX_EXIT_HOLD_MS; heldMs += HOLD_STEP_MS) {
         const startMs = coreEndMs + heldMs;
         const endMs = startMs + HOLD_STEP_MS;
-        const isOneFoot = Math.abs(getLiftBalance(signals, startMs, endMs)) > ONE_FOOT_EVIDENCE;
+        const liftEvidence = Math.abs(getLiftBalance(signals, startMs, endMs));
         const hasShock = signals.boots.some(
             (boot) => getMax(boot.impactG, startMs, endMs) > TOUCH_DOWN_G,
         );
-        if ((hasFreeFoot && !isOneFoot) || (heldMs > 0 && hasShock)) return heldMs;
-        hasFreeFoot ||= isOneFoot;
+        const hasLowered = hasFreeFoot && liftEvidence < LOWERED_EVIDENCE;
+        if (hasLowered || (heldMs > 0 && hasShock)) return heldMs;
+        hasFreeFoot ||= liftEvidence > LIFTED_EVIDENCE;
     }
     return MAX_EXIT_HOLD_MS;
 }
