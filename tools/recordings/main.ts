@@ -17,7 +17,6 @@ const SAMPLE_OPTIONS = {
 } as const;
 
 const RECORDINGS: Record<string, SimulatedRecording> = {
-    standstill: simulateActivity({ ...SAMPLE_OPTIONS, activityId: 'standstill', standstillS: 0 }),
     'waltz-jump': simulateElement({ ...SAMPLE_OPTIONS, techniqueId: 'waltz_jump' }),
     'unknown-movement': simulateActivity({ ...SAMPLE_OPTIONS, activityId: 'twizzle' }),
 };

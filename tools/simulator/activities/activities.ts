@@ -3,7 +3,6 @@ import {
     createFall,
     createForwardStep,
     createRest,
-    createStandstill,
     createStumble,
     createToeLift,
     createWalking,
@@ -33,7 +32,6 @@ const UNCATALOGUED_MOVEMENTS = {
 /** Everything that a skater does and the app should not count. */
 export const ACTIVITIES = {
     ...UNCATALOGUED_MOVEMENTS,
-    standstill: createStandstill,
     toe_lift: createToeLift,
     rest: createRest,
     walking: createWalking,

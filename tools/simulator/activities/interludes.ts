@@ -10,10 +10,6 @@ import {
 import { createStepForward } from '../techniques/turn-phases';
 import { createForwardMovement, repeatPhases } from './uncatalogued';
 
-export function createStandstill(): Movement {
-    return createForwardMovement(0, [{ name: 'stand still', durationS: 4 }]);
-}
-
 /** The pairing check: the left toe rises while the heel stays down. */
 export function createToeLift({ vary }: ChoreographyContext): Movement {
     return createForwardMovement(0, [
