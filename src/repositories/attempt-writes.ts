@@ -13,7 +13,7 @@ import { selectAttempts, type Attempt } from './attempts';
 import { selectTodoItemId, selectTodoItems, type TodoItem } from './todo-list';
 import { applyTemplate } from './todo-template';
 
-export interface NewAttempt {
+interface NewAttempt {
     /** Chosen by the caller, so that retrying a failed save cannot store a duplicate. */
     id: string;
     sessionId: string;

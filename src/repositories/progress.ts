@@ -21,7 +21,7 @@ import {
 import { buildTrend, type DayTotal, type Trend } from './trends';
 
 /** Over all time. */
-export interface TechniqueScores {
+interface TechniqueScores {
     techniqueId: TechniqueId;
     bestScore: number;
     bestAttemptId: string;

@@ -22,7 +22,7 @@ import { openTodoList } from '@/repositories/todo-list';
 import { NOW_MS, TODAY } from './records';
 
 /** An attempt of `TODAY`, whose session and technique the queries read. */
-export interface QuerySubject {
+interface QuerySubject {
     id: string;
     sessionId: string;
 }
