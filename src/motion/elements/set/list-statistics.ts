@@ -1,0 +1,3 @@
+export function getMedian(values: number[]): number {
+    return [...values].sort((a, b) => a - b)[values.length >> 1];
+}

@@ -1,0 +1,140 @@
+import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
+import { getOutwardSign } from '../../signals/outward-sign';
+import { getLatest, getMax, getMin, getValueAt } from '../../signals/statistics';
+import type { Candidate, Detector } from '../element-family';
+import { createCycle, isCrossovers, type Cycle } from './cycles';
+import { createSetCounter, type CountedSet } from './set-counter';
+import type { SetSpan } from './set-measurements';
+import { createSwingTracker, type Swing } from './swing-tracker';
+
+/** Highest minus lowest yaw rate of a swing. A beginner's slalom has 70 °/s, a weak one 40. */
+const MIN_RATE_RANGE_DPS = 25;
+/** A boot that turns faster is in a turn, a spin or a jump, which ends the set. */
+const MAX_YAW_RATE_DPS = 550;
+/** A swing this much smaller than the boot's previous one is the glide between two pushes. */
+const MIN_RELATIVE_AMPLITUDE = 0.35;
+/** A period this much longer than the previous one contains a pause. */
+const MAX_PERIOD_GROWTH = 1.7;
+/** The slowest swizzles take 3 s, and the longest strokes 4 s from one boot's push to its next. */
+const MAX_SWING_INTERVAL_MS = 4600;
+
+/** The boots are still working while a yaw rate changes this much within `ACTIVITY_WINDOW_MS`. */
+const ACTIVE_SHARE_OF_RANGE = 0.13;
+const MAX_ACTIVE_CHANGE_DPS = 20;
+const ACTIVITY_WINDOW_MS = 240;
+/** A glide ends the set when it is this long, and well beyond the set's own longest glide. */
+const MIN_FINAL_GLIDE_MS = 1300;
+const FINAL_GLIDE_FACTOR = 1.5;
+
+/** Swings without a break between them. */
+interface Sequence {
+    latestCycles: Map<BootSignals, Cycle>;
+    latestPeriodMs: number;
+    latestSwingMs: number;
+    latestActivityMs: number;
+    longestGlideMs: number;
+    activeChangeDps: number;
+}
+
+function createSequence(nowMs: number): Sequence {
+    return {
+        latestCycles: new Map(),
+        latestPeriodMs: Infinity,
+        latestSwingMs: nowMs,
+        latestActivityMs: nowMs,
+        longestGlideMs: 0,
+        activeChangeDps: 0,
+    };
+}
+
+function createCandidate(set: CountedSet): Candidate & SetSpan {
+    const startMs = Math.min(...set.cycles.map((cycle) => cycle.startMs));
+    const endMs = Math.max(...set.cycles.map((cycle) => cycle.endMs));
+    return {
+        startMs,
+        endMs,
+        coreStartMs: startMs,
+        coreEndMs: endMs,
+        direction: isCrossovers(set.pattern) ? set.pattern : null,
+        isMirrored: set.pattern === 'clockwise',
+        set,
+    };
+}
+
+export function createSetDetector(
+    signals: MotionSignals,
+    onCandidate: (candidate: Candidate) => void,
+): Detector {
+    const { boots } = signals;
+    const trackers = boots.map((boot) =>
+        createSwingTracker(boot, getOutwardSign(signals, boot), (swing) =>
+            handleSwing(boot, swing),
+        ),
+    );
+    const counter = createSetCounter(boots, (set) => onCandidate(createCandidate(set)));
+    let sequence: Sequence | null = null;
+
+    function finish(): void {
+        counter.finish();
+        sequence = null;
+    }
+
+    function handleSwing(boot: BootSignals, swing: Swing): void {
+        const previous = sequence?.latestCycles.get(boot);
+        if (previous && swing.amplitudeDeg < MIN_RELATIVE_AMPLITUDE * previous.amplitudeDeg) return;
+        const openingMs = 2 * swing.apexMs - swing.beatMs;
+        const maxRateDps = getMax(boot.yawRateDps, openingMs, swing.endMs);
+        const minRateDps = getMin(boot.yawRateDps, openingMs, swing.endMs);
+        if (Math.max(maxRateDps, -minRateDps) > MAX_YAW_RATE_DPS) return finish();
+        const rateRangeDps = maxRateDps - minRateDps;
+        if (rateRangeDps < MIN_RATE_RANGE_DPS) return;
+
+        sequence ??= createSequence(signals.endMs);
+        const periodMs = previous ? swing.beatMs - previous.beatMs : NaN;
+        const isUnbroken = periodMs < MAX_PERIOD_GROWTH * sequence.latestPeriodMs;
+        const cycle = createCycle(signals, boot, swing, isUnbroken ? periodMs : NaN);
+        if (previous) sequence.latestPeriodMs = periodMs;
+        sequence.latestCycles.set(boot, cycle);
+        sequence.latestSwingMs = signals.endMs;
+        sequence.activeChangeDps = Math.min(
+            MAX_ACTIVE_CHANGE_DPS,
+            ACTIVE_SHARE_OF_RANGE * rateRangeDps,
+        );
+        counter.addCycle(cycle);
+    }
+
+    function trackActivity(current: Sequence, nowMs: number): void {
+        for (let index = 0; index < boots.length; index++) {
+            const { yawRateDps } = boots[index];
+            const changeDps =
+                getLatest(yawRateDps) - getValueAt(yawRateDps, nowMs - ACTIVITY_WINDOW_MS);
+            if (Math.abs(changeDps) > current.activeChangeDps) {
+                const glideMs = nowMs - current.latestActivityMs;
+                if (glideMs > current.longestGlideMs) current.longestGlideMs = glideMs;
+                current.latestActivityMs = nowMs;
+                return;
+            }
+        }
+    }
+
+    function hasEnded(current: Sequence, nowMs: number): boolean {
+        if (nowMs - current.latestSwingMs > MAX_SWING_INTERVAL_MS) return true;
+        // A single boot glides through the other one's stroke, whose length is not known yet.
+        if (boots.length === 1 && current.latestPeriodMs === Infinity) return false;
+        const glideMs = nowMs - current.latestActivityMs;
+        return (
+            glideMs > MIN_FINAL_GLIDE_MS && glideMs > FINAL_GLIDE_FACTOR * current.longestGlideMs
+        );
+    }
+
+    function update(): void {
+        const nowMs = signals.endMs;
+        for (let index = 0; index < trackers.length; index++) trackers[index](nowMs);
+        if (sequence === null) return;
+        trackActivity(sequence, nowMs);
+        if (hasEnded(sequence, nowMs)) finish();
+    }
+
+    // Only a glide ranks below a set, and a glide inside one would be over before it is counted.
+    return { update, finish, getPendingStartMs: () => null };
+}
