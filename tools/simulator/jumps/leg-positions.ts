@@ -20,6 +20,8 @@ const FULL_POSITIONS = {
     check: { forwardM: -0.6, outM: 0.3, liftM: 0.26, turnoutDeg: 55, pitchDeg: 30, edgeDeg: 45 },
 } satisfies Record<string, FootPosition>;
 
+export type FreeLegName = keyof typeof FULL_POSITIONS;
+
 const CHANNELS = Object.keys(SKATING_FOOT) as (keyof FootPosition)[];
 
 function mapChannels<Value>(getValue: (channel: keyof FootPosition) => Value) {
@@ -31,7 +33,7 @@ export function interpolateLeg(from: FootPosition, to: FootPosition, share: numb
     return mapChannels((channel) => from[channel] + share * (to[channel] - from[channel]));
 }
 
-export function getFreeLeg(name: keyof typeof FULL_POSITIONS, extension: number): FootPosition {
+export function getFreeLeg(name: FreeLegName, extension: number): FootPosition {
     return extendFreeFoot(FULL_POSITIONS[name], extension);
 }
 

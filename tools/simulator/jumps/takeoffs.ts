@@ -6,12 +6,13 @@ import { clamp } from '../model/physics';
 import type { Variation } from '../skater';
 import { SKATING_FOOT, type FootPosition } from '../techniques/foot-positions';
 import type { JumpStyle } from './jump-style';
-import { chainLeg, getFreeLeg } from './leg-positions';
+import { chainLeg, type FreeLegName, getFreeLeg, interpolateLeg } from './leg-positions';
 
 export type Takeoff = (style: JumpStyle, vary: Variation) => Phase[];
 
 const STRETCHED_HIP_HEIGHT_M = 0.99;
 const PIVOT_PART_COUNT = 6;
+const MAX_CROSSED_LIFT_M = 0.08;
 /** A blade that is drawn round without the skater's weight carves and skids. */
 const CARVING_BITE = 0.6;
 /** The curve tightens by this factor in the push, too briefly for the lean to follow. */
@@ -107,24 +108,27 @@ export const buildForwardTakeoff: Takeoff = (style, vary) => {
     ];
 };
 
-/** From LBI, as the right leg swings round in a wide arc. */
+/** From LBI, as the right leg swings round: in a wide arc, or from behind and close by. */
 export const buildSalchowTakeoff: Takeoff = (style, vary) => {
-    const { extension } = style;
+    const getLeg = (name: FreeLegName) => getFreeLeg(name, style.extension);
+    const narrowness = vary.choose([0, 0, 1]);
+    const hangingToeDeg = narrowness * vary.between(5, 30);
+    const midSwing = interpolateLeg(getLeg('side'), getLeg('diagonal'), narrowness);
     return [
         ...buildTakeoffEdge(style, {
             edge: 'LBI',
             curveDps: style.curveDps,
-            heldLeg: getFreeLeg('trailing', extension),
-            bentLeg: getFreeLeg('diagonal', extension),
+            heldLeg: getLeg('trailing'),
+            bentLeg: interpolateLeg(getLeg('diagonal'), getLeg('trailing'), narrowness),
         }),
         {
             ...buildPivot(style, vary, vary.between(0.34, 0.48)),
             edges: ['LBI'],
             left: buildHook(style, vary),
             right: chainLeg(
-                getFreeLeg('side', extension),
-                getFreeLeg('front', 0.7 * extension),
-                getFreeLeg('knee', extension),
+                { ...midSwing, pitchDeg: midSwing.pitchDeg + hangingToeDeg },
+                { ...getFreeLeg('front', 0.7 * style.extension), pitchDeg: hangingToeDeg - 10 },
+                getLeg('knee'),
             ),
         },
     ];
@@ -132,8 +136,14 @@ export const buildSalchowTakeoff: Takeoff = (style, vary) => {
 
 /** From RBO, with the left foot crossed in front: on the ice for some skaters, above it for others. */
 export const buildLoopTakeoff: Takeoff = (style, vary) => {
-    const liftM = Math.max(0, vary.between(-0.06, 0.08));
-    const crossed = { ...SKATING_FOOT, forwardM: vary.between(0.25, 0.38), outM: -0.03, liftM };
+    const liftM = Math.max(0, vary.between(-0.06, MAX_CROSSED_LIFT_M));
+    const crossed = {
+        ...SKATING_FOOT,
+        forwardM: vary.between(0.25, 0.38),
+        outM: -0.03,
+        liftM,
+        pitchDeg: (liftM / MAX_CROSSED_LIFT_M) * style.toePointDeg,
+    };
     return [
         ...buildTakeoffEdge(style, {
             edge: 'RBO',
@@ -147,7 +157,7 @@ export const buildLoopTakeoff: Takeoff = (style, vary) => {
             left: {
                 ...chainLeg(
                     crossed,
-                    { ...crossed, liftM: liftM + 0.02, pitchDeg: -5 },
+                    { ...crossed, liftM: liftM + 0.02 },
                     {
                         ...crossed,
                         forwardM: 0.12,

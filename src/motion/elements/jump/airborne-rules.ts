@@ -18,13 +18,13 @@ const FULL_TURN: Minimums = {
 /** A waltz jump of 0.15 s rises and lands at 0.74 m/s. */
 const HALF_TURN: Minimums = {
     rotationDeg: 65,
-    riseMps: 0.55,
-    fallMps: 1,
-    fallG: 0.45,
+    riseMps: 0.42,
+    fallMps: 0.8,
+    fallG: 0.42,
     impactMps: 0.5,
 };
 /** A bunny hop of 0.1 s rises and lands at 0.49 m/s. */
-const HOP: Minimums = { rotationDeg: 0, riseMps: 0.45, fallMps: 0.65, fallG: 0.35, impactMps: 0.5 };
+const HOP: Minimums = { rotationDeg: 0, riseMps: 0.4, fallMps: 0.8, fallG: 0.5, impactMps: 0.5 };
 
 /** A single boot also rises and falls in every step, so it has to move like a projectile. */
 const ONE_BOOT_HALF_TURN: Minimums = {
@@ -42,8 +42,11 @@ const ONE_BOOT_HOP: Minimums = {
     impactMps: 0.9,
 };
 
+const MAX_WALTZ_FLIGHT_MS = 560;
+const MAX_SWING_ROTATION_DEG = 290;
+
 /** One boot glides steadily into a jump; if both shake, a small flight is more of the same. */
-const MIN_FALL_TO_NOISE_RATIO = 2.2;
+const MIN_RISE_TO_NOISE_RATIO = 2.2;
 
 /** A jump this soon after a landing is part of a combination, or the skater is stumbling. */
 const RECOVERY_MS = 3000;
@@ -64,12 +67,19 @@ function meetsMinimums(flight: Flight, minimums: Minimums): boolean {
     );
 }
 
+/** Nobody stays this long in the air for so little rotation, but a free leg after a turn does. */
+function isLegSwing({ takeoffMs, landingMs, rotationDeg }: Flight): boolean {
+    return landingMs - takeoffMs > MAX_WALTZ_FLIGHT_MS && rotationDeg < MAX_SWING_ROTATION_DEG;
+}
+
 export function isAirborne(flight: Flight, bootCount: number): boolean {
     const isRotating = flight.direction !== null;
+    if (bootCount === 1 && isLegSwing(flight)) return false;
     if (isRotating && meetsMinimums(flight, FULL_TURN)) return true;
     if (bootCount === 1)
         return meetsMinimums(flight, isRotating ? ONE_BOOT_HALF_TURN : ONE_BOOT_HOP);
-    const isAboveNoise = flight.fallMps >= MIN_FALL_TO_NOISE_RATIO * flight.noiseMps;
+    const noiseMps = Math.max(flight.noiseMps, isRotating ? 0 : flight.exitNoiseMps);
+    const isAboveNoise = flight.riseMps >= MIN_RISE_TO_NOISE_RATIO * noiseMps;
     return isAboveNoise && meetsMinimums(flight, isRotating ? HALF_TURN : HOP);
 }
 
@@ -77,14 +87,17 @@ function getGroundMs(a: Flight, b: Flight): number {
     return Math.max(a.takeoffMs - b.landingMs, b.takeoffMs - a.landingMs);
 }
 
-/** True if both are the same flight, found in two bursts. */
-export function isSameFlight(a: Flight, b: Flight): boolean {
-    return getGroundMs(a, b) < MIN_GROUND_MS;
+/** True if `flight` is `reported` again, found in a second burst. */
+export function isDuplicate(flight: Flight, reported: Flight): boolean {
+    return (
+        getGroundMs(flight, reported) < MIN_GROUND_MS &&
+        flight.rotationDeg < 2 * reported.rotationDeg
+    );
 }
 
 /** True if `flight` is only a step or a stumble that comes with `jump`, before or after it. */
 export function isSideEffect(flight: Flight, jump: Flight): boolean {
-    if (isSameFlight(flight, jump)) return flight.rotationDeg <= jump.rotationDeg;
+    if (getGroundMs(flight, jump) < MIN_GROUND_MS) return flight.rotationDeg <= jump.rotationDeg;
     if (getGroundMs(flight, jump) > RECOVERY_MS) return false;
     const fallShare = flight.fallMps / jump.fallMps;
     if (meetsMinimums(flight, FULL_TURN)) return fallShare < MIN_FULL_TURN_FALL_SHARE;

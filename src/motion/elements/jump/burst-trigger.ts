@@ -1,5 +1,5 @@
 /** The cheap first stage, run on every slow step: it finds the moments at which a jump is possible. */
-import type { MotionSignals } from '../../signals/motion-signals';
+import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
 import { SLOW_STEP_MS, type TimeRange } from '../../signals/signal';
 import { getLatest } from '../../signals/statistics';
 import { GRAVITY_MPS2 } from '../../units';
@@ -10,10 +10,10 @@ const MIN_ROTATION_DPS = 200;
 const PEAK_RATE_SHARE = 0.45;
 /** Above this peak rate the rotation alone times a burst, because swinging legs feign a fall. */
 const FAST_ROTATION_DPS = 500;
-/** Both boots of a 0.1 s hop lose up to 1 m/s of upward velocity. */
-const MIN_FALL_MPS = 0.35;
-/** Discounts the slow fall that an error of the vertical or of the sensor's scale feigns. */
-const FALL_DISCOUNT_G = 0.2;
+/** Both boots of a 0.1 s hop gain 0.5 m/s of upward velocity, and then lose 1 m/s. */
+const MIN_CHANGE_MPS = 0.3;
+/** Forgets a change of velocity within about 100 ms, and with it any error of the vertical. */
+const RETAINED_SHARE = 0.65;
 /** A burst has ended after this long without rotation or fall. */
 const SETTLE_MS = 200;
 
@@ -25,32 +25,34 @@ export interface BurstTrigger {
     getOpenBurst(): TimeRange | null;
 }
 
-/** Adds one step to a boot's loss of upward velocity, which fades once the boot is supported. */
-function accumulateFallMps(fallMps: number, upwardAccelG: number): number {
-    const lossMps = -(upwardAccelG + FALL_DISCOUNT_G) * MPS_PER_G_STEP;
-    return lossMps > 0 ? fallMps + lossMps : fallMps / 2;
+/** Returns a test, for each step, of whether `boot` has just been launched or is falling. */
+function createLeapTest(boot: BootSignals): () => boolean {
+    let changeMps = 0;
+    return () => {
+        changeMps = RETAINED_SHARE * changeMps + getLatest(boot.upwardAccelG) * MPS_PER_G_STEP;
+        return changeMps > MIN_CHANGE_MPS || changeMps < -MIN_CHANGE_MPS;
+    };
 }
 
 export function createBurstTrigger(signals: MotionSignals): BurstTrigger {
     const first = signals.boots[0];
     const last = signals.boots[signals.boots.length - 1];
-    let firstFallMps = 0;
-    let lastFallMps = 0;
+    const isFirstLeaping = createLeapTest(first);
+    const isLastLeaping = createLeapTest(last);
     let peakRateDps = 0;
     let burst: TimeRange | null = null;
 
     function update(): TimeRange | null {
-        firstFallMps = accumulateFallMps(firstFallMps, getLatest(first.upwardAccelG));
-        lastFallMps = accumulateFallMps(lastFallMps, getLatest(last.upwardAccelG));
-        const isFalling = firstFallMps > MIN_FALL_MPS && lastFallMps > MIN_FALL_MPS;
+        const hasFirstLeapt = isFirstLeaping();
+        const isLeaping = isLastLeaping() && hasFirstLeapt;
         const rateDps = Math.min(getLatest(first.rotationDps), getLatest(last.rotationDps));
         const isRotating = rateDps > MIN_ROTATION_DPS && rateDps > PEAK_RATE_SHARE * peakRateDps;
-        if (!burst && !isRotating && !isFalling) return null;
+        if (!burst && !isRotating && !isLeaping) return null;
 
         const nowMs = signals.endMs;
         burst ??= { startMs: nowMs, endMs: nowMs };
         if (isRotating && rateDps > peakRateDps) peakRateDps = rateDps;
-        if (isRotating || (isFalling && peakRateDps < FAST_ROTATION_DPS)) burst.endMs = nowMs;
+        if (isRotating || (isLeaping && peakRateDps < FAST_ROTATION_DPS)) burst.endMs = nowMs;
         if (nowMs - burst.endMs < SETTLE_MS) return null;
 
         const endedBurst = burst;

@@ -1,7 +1,7 @@
 import type { MotionSignals } from '../../signals/motion-signals';
 import type { TimeRange } from '../../signals/signal';
 import type { Candidate, Detector } from '../element-family';
-import { isAirborne, isSameFlight, isSideEffect } from './airborne-rules';
+import { isAirborne, isDuplicate, isSideEffect } from './airborne-rules';
 import { createBurstTrigger } from './burst-trigger';
 import { LANDING_MS } from './jump-measurements';
 import { type Flight, locateFlight } from './locate-flight';
@@ -10,6 +10,7 @@ import { type Flight, locateFlight } from './locate-flight';
 const ENTRY_MS = 1200;
 /** A skater who opens up in the air lands up to 400 ms after the rotation has ended. */
 const LOCATE_DELAY_MS = 560;
+const MIN_HISTORY_MS = 500;
 /** A take-off follows its toe pick within this time. */
 const PICK_MS = 300;
 
@@ -43,9 +44,11 @@ export function createJumpDetector(
     }
 
     function examineBurst(burst: TimeRange): void {
+        // Nothing shows how the skater came into a burst at the very start of the signals.
+        if (burst.endMs - signals.startMs < MIN_HISTORY_MS) return;
         const flight = locateFlight(signals, burst);
         if (!isAirborne(flight, signals.boots.length)) return;
-        if (reported && (isSameFlight(flight, reported) || isSideEffect(flight, reported))) return;
+        if (reported && (isDuplicate(flight, reported) || isSideEffect(flight, reported))) return;
         if (landing && isSideEffect(flight, landing)) return;
         if (landing && !isSideEffect(landing, flight)) reportLanding();
         landing = flight;

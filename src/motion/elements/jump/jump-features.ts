@@ -3,18 +3,10 @@
  * the two boots, so that a beginner's single and a triple give about the same values.
  */
 import type { MotionSignals } from '../../signals/motion-signals';
-import {
-    averageBoots,
-    findMaxTimeMs,
-    findMinTimeMs,
-    getChange,
-    getMax,
-    getMean,
-    getMin,
-    getValueAt,
-} from '../../signals/statistics';
+import { getChange } from '../../signals/statistics';
 import type { ElementSpan, Quantities } from '../element-family';
-import { levelBoot, type LevelledBoot } from './level-boot';
+import { type LegActions, measureLegActions } from './leg-actions';
+import { levelBoot } from './level-boot';
 import { getBootTravel, getTakeoffTravel } from './takeoff-travel';
 
 export const JUMP_FEATURE_SPREADS: Quantities = {
@@ -26,19 +18,22 @@ export const JUMP_FEATURE_SPREADS: Quantities = {
     /** 1 for the forward take-off of a waltz jump or an axel, and -1 for a backward one. */
     travel: 0.35,
     /** The right boot swings forward in a salchow, and glides backward in a loop. */
-    rightTravel: 0.6,
-    /** Near 1 for a leg that reaches back, toe down, to pick or to swing through. */
+    rightTravel: 0.5,
+    /** The `LegActions`, from 0 to 1. */
     leftReach: 0.25,
     rightReach: 0.25,
-    /** The sides are positive where the right boot does more than the left one. */
+    leftToeRoll: 0.45,
+    rightToeRoll: 0.45,
+    /** The sides are positive where the right leg does more than the left one. */
     reachSide: 0.25,
     descentSide: 0.3,
-    /** The boot that rises first is not the one that the skater jumps from. */
-    riseSide: 0.3,
-    /** With one sensor there is nothing to compare, so these describe the one boot. */
-    descent: 0.3,
-    rise: 0.3,
-    toeRoll: 0.3,
+    strikeSide: 0.28,
+    riseSide: 0.65,
+    /** With one sensor there is nothing to compare, so these describe the one leg. */
+    reach: 0.22,
+    descent: 0.4,
+    strike: 0.35,
+    toeRoll: 0.2,
 };
 
 /** The entry, in ms before the take-off; the rotation of the jump itself starts after it. */
@@ -57,34 +52,11 @@ const MAX_ENTRY_YAW_DEG = 140;
 const MAX_ENTRY_TURN_DEG = 110;
 const DECISIVE_PITCH_DEG = 30;
 const DECISIVE_CLIMB_MPS = 1.5;
+const DECISIVE_STRIKE_G = 4;
 /** Two boots that both move less than this are alike. */
 const NOISE_PITCH_DEG = 12;
 const NOISE_CLIMB_MPS = 0.5;
-
-/** How far the toe points down, against the flatter pitch before and after it. */
-function getReachDeg({ pitchDeg }: LevelledBoot, takeoffMs: number): number {
-    const peakMs = findMaxTimeMs(pitchDeg, takeoffMs - 450, takeoffMs - 140);
-    const beforeDeg = getMin(pitchDeg, takeoffMs - 1000, peakMs);
-    const afterDeg = getMin(pitchDeg, peakMs, takeoffMs);
-    return getValueAt(pitchDeg, peakMs) - (beforeDeg + afterDeg) / 2;
-}
-
-/** How fast the boot comes down towards the ice, to pick or at the bottom of a swing. */
-function getDescentMps({ climbMps }: LevelledBoot, takeoffMs: number): number {
-    const fastestMs = findMinTimeMs(climbMps, takeoffMs - 400, takeoffMs - 100);
-    return getMax(climbMps, takeoffMs - 800, fastestMs) - getValueAt(climbMps, fastestMs);
-}
-
-/** How fast the boot already rises just before the take-off. */
-function getRiseMps({ climbMps }: LevelledBoot, takeoffMs: number): number {
-    const restMps = getMean(climbMps, takeoffMs - 1000, takeoffMs - 200);
-    return getMax(climbMps, takeoffMs - 200, takeoffMs - 30) - restMps;
-}
-
-/** From -1 if only `left` is large to 1 if only `right` is. */
-function compareSides(left: number, right: number, noise: number): number {
-    return (right - left) / (Math.abs(right) + Math.abs(left) + noise);
-}
+const NOISE_STRIKE_G = 1;
 
 function describeRotation(
     getYawDeg: (startMs: number, endMs: number) => number,
@@ -106,44 +78,46 @@ function describeRotation(
     };
 }
 
-function describeBothBoots(left: LevelledBoot, right: LevelledBoot, takeoffMs: number): Quantities {
-    const compare = (measure: typeof getReachDeg, noise: number) =>
-        compareSides(measure(left, takeoffMs), measure(right, takeoffMs), noise);
+function compareLegs(left: LegActions, right: LegActions): Quantities {
+    const compare = (name: keyof LegActions, noise: number) =>
+        (right[name] - left[name]) / (Math.abs(right[name]) + Math.abs(left[name]) + noise);
     return {
-        reachSide: compare(getReachDeg, NOISE_PITCH_DEG),
-        descentSide: compare(getDescentMps, NOISE_CLIMB_MPS),
-        riseSide: compare(getRiseMps, NOISE_CLIMB_MPS),
+        leftReach: Math.tanh(left.reachDeg / DECISIVE_PITCH_DEG),
+        rightReach: Math.tanh(right.reachDeg / DECISIVE_PITCH_DEG),
+        leftToeRoll: Math.tanh(left.toeRollDeg / DECISIVE_PITCH_DEG),
+        rightToeRoll: Math.tanh(right.toeRollDeg / DECISIVE_PITCH_DEG),
+        reachSide: compare('reachDeg', NOISE_PITCH_DEG),
+        descentSide: compare('descentMps', NOISE_CLIMB_MPS),
+        strikeSide: compare('strikeG', NOISE_STRIKE_G),
+        riseSide: compare('riseMps', NOISE_CLIMB_MPS),
     };
 }
 
-function describeOneBoot(boot: LevelledBoot, takeoffMs: number): Quantities {
-    // A blade rolls up to its toe when the skater jumps from it, and a picking boot flattens.
-    const toeRollDeg = getChange(boot.pitchDeg, takeoffMs - 250, takeoffMs);
+function describeLeg(leg: LegActions): Quantities {
     return {
-        descent: Math.tanh(getDescentMps(boot, takeoffMs) / DECISIVE_CLIMB_MPS),
-        rise: Math.tanh(getRiseMps(boot, takeoffMs) / DECISIVE_CLIMB_MPS),
-        toeRoll: Math.tanh(toeRollDeg / DECISIVE_PITCH_DEG),
+        reach: Math.tanh(leg.reachDeg / DECISIVE_PITCH_DEG),
+        descent: Math.tanh(leg.descentMps / DECISIVE_CLIMB_MPS),
+        strike: Math.tanh(leg.strikeG / DECISIVE_STRIKE_G),
+
+        toeRoll: Math.tanh(leg.toeRollDeg / DECISIVE_PITCH_DEG),
     };
 }
 
 export function computeJumpFeatures(signals: MotionSignals, span: ElementSpan): Quantities {
     const takeoffMs = span.coreStartMs;
-    const [left, right] = [signals.left, signals.right].map((boot) =>
+    const levelled = signals.boots.map((boot) =>
         levelBoot(boot, takeoffMs - ENTRY_START_MS, span.coreEndMs + LEAD_OUT_MS),
     );
+    const legs = signals.boots.map((boot, index) =>
+        measureLegActions(boot, levelled[index], takeoffMs),
+    );
     const getYawDeg = (startMs: number, endMs: number) =>
-        averageBoots(signals, (boot) =>
-            getChange((boot === signals.left ? left : right).headingDeg, startMs, endMs),
-        );
-    const hasBothBoots = signals.boots.length === 2;
+        levelled.reduce((sum, boot) => sum + getChange(boot.headingDeg, startMs, endMs), 0) /
+        levelled.length;
     return {
         ...describeRotation(getYawDeg, span),
         travel: getTakeoffTravel(signals, takeoffMs),
         rightTravel: getBootTravel(signals.right, takeoffMs),
-        leftReach: Math.tanh(getReachDeg(left, takeoffMs) / DECISIVE_PITCH_DEG),
-        rightReach: Math.tanh(getReachDeg(right, takeoffMs) / DECISIVE_PITCH_DEG),
-        ...(hasBothBoots
-            ? describeBothBoots(left, right, takeoffMs)
-            : describeOneBoot(signals.boots[0] === signals.left ? left : right, takeoffMs)),
+        ...(legs.length === 2 ? compareLegs(legs[0], legs[1]) : describeLeg(legs[0])),
     };
 }

@@ -31,6 +31,8 @@ const CONTACT_MS = 30;
 /** The rotation rates that count as much as 1 m/s of vertical velocity in the two scores. */
 const TAKEOFF_DPS_PER_MPS = 450;
 const LANDING_DPS_PER_MPS = 1000;
+/** With a sensor on the free boot only, which falls on after the landing, the rotation decides. */
+const FREE_BOOT_DPS_PER_MPS = 150;
 
 export interface Flight {
     takeoffMs: number;
@@ -41,13 +43,16 @@ export interface Flight {
     isMirrored: boolean;
     /** From the push to the landing, as a magnitude. */
     rotationDeg: number;
-    /** Upward velocity that both boots gain at the take-off and lose in the air. */
+    /** Upward velocity that both boots gain at the take-off. */
     riseMps: number;
+    /** Upward velocity that the landing boot loses in the air. */
     fallMps: number;
     /** Downward velocity that the ice takes from the landing boot. */
     impactMps: number;
     /** Range of the vertical velocity of the steadier boot before the take-off. */
     noiseMps: number;
+    /** The same once both blades can be down again after the landing. */
+    exitNoiseMps: number;
 }
 
 function findBestTimeMs(startMs: number, endMs: number, getScore: (timeMs: number) => number) {
@@ -69,12 +74,12 @@ function scoreTakeoff(boot: LevelledBoot, timeMs: number): number {
 }
 
 /** At the landing a boot falls fastest, and then the ice stops its fall and its rotation. */
-function scoreLanding(boot: LevelledBoot, timeMs: number): number {
+function scoreLanding(boot: LevelledBoot, timeMs: number, dpsPerMps: number): number {
     const lostRateDps =
         getYawRateDps(boot, timeMs - 120, timeMs) - getYawRateDps(boot, timeMs + 20, timeMs + 160);
     const lostFallMps =
         getValueAt(boot.climbMps, timeMs + 50) / 2 - getValueAt(boot.climbMps, timeMs - CONTACT_MS);
-    return lostFallMps + lostRateDps / LANDING_DPS_PER_MPS;
+    return lostFallMps + lostRateDps / dpsPerMps;
 }
 
 /** The boot that glides into a take-off moves less vertically than the free one. */
@@ -91,8 +96,11 @@ function findDirection(signals: MotionSignals, startMs: number, endMs: number): 
     return yawDeg > 0 ? 'counterclockwise' : 'clockwise';
 }
 
-function getRangeMps({ climbMps }: LevelledBoot, startMs: number, endMs: number): number {
-    return getMax(climbMps, startMs, endMs) - getMin(climbMps, startMs, endMs);
+function getNoiseMps(boots: LevelledBoot[], startMs: number, endMs: number): number {
+    const rangesMps = boots.map(
+        ({ climbMps }) => getMax(climbMps, startMs, endMs) - getMin(climbMps, startMs, endMs),
+    );
+    return Math.min(...rangesMps);
 }
 
 function measureFlight(
@@ -107,11 +115,10 @@ function measureFlight(
     return {
         rotationDeg: Math.abs(getChange(landingBoot.headingDeg, takeoffMs - 120, landingMs)),
         riseMps: Math.min(...boots.map((boot) => getDropMps(boot, takeoffMs - 300, takeoffMs))),
-        fallMps: Math.min(...boots.map((boot) => getDropMps(boot, apexMs, landingMs + 40))),
+        fallMps: getDropMps(landingBoot, apexMs, landingMs + 40),
         impactMps: getChange(landingBoot.climbMps, landingMs - 40, landingMs + 60),
-        noiseMps: Math.min(
-            ...boots.map((boot) => getRangeMps(boot, takeoffMs - 600, takeoffMs - 150)),
-        ),
+        noiseMps: getNoiseMps(boots, takeoffMs - 600, takeoffMs - 150),
+        exitNoiseMps: getNoiseMps(boots, landingMs + 380, landingMs + 560),
     };
 }
 
@@ -122,7 +129,7 @@ export function locateFlight(signals: MotionSignals, burst: TimeRange): Flight {
     const view = direction === 'clockwise' ? signals.mirrored : signals;
     const boots = view.boots.map((boot) => levelBoot(boot, earliestMs - LEAD_IN_MS, view.endMs));
     const findTakeoffMs = (risingBoots: LevelledBoot[]) =>
-        findBestTimeMs(earliestMs, burst.endMs - 2 * CONTACT_MS, (timeMs) =>
+        findBestTimeMs(earliestMs, burst.endMs, (timeMs) =>
             risingBoots.reduce((sum, boot) => sum + scoreTakeoff(boot, timeMs), 0),
         );
 
@@ -132,11 +139,17 @@ export function locateFlight(signals: MotionSignals, burst: TimeRange): Flight {
     const hopsFromRight = direction === null && findGlidingBoot(view, roughMs) === view.right;
     const [leavingBoot, landingBoot = leavingBoot] = hopsFromRight ? [...boots].reverse() : boots;
     const takeoffMs = direction ? roughMs : findTakeoffMs([leavingBoot]);
+    const isFreeBoot = direction !== null && !view.boots.includes(view.right);
     const latestMs = takeoffMs + (direction ? MAX_FLIGHT_MS : MAX_HOP_FLIGHT_MS);
     const landingMs = findBestTimeMs(
         takeoffMs + MIN_FLIGHT_MS,
         Math.min(latestMs, view.endMs),
-        (timeMs) => scoreLanding(landingBoot, timeMs),
+        (timeMs) =>
+            scoreLanding(
+                landingBoot,
+                timeMs,
+                isFreeBoot ? FREE_BOOT_DPS_PER_MPS : LANDING_DPS_PER_MPS,
+            ),
     );
     return {
         takeoffMs,

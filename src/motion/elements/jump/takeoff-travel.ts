@@ -8,7 +8,7 @@ const EDGE_END_MS = 120;
 /** Samples of a faster rotation count less, because the blade then starts to skid. */
 const SKID_RATE_RADPS = 2;
 /** Pulls the estimate towards 0 on a straight glide, where the direction cannot be observed. */
-const STRAIGHT_SQUARED_RATE = 0.5;
+const STRAIGHT_SQUARED_RATE = 0.3;
 /** Any speed above this says the same about the direction. */
 const DECISIVE_SPEED_MPS = 1.2;
 
@@ -25,7 +25,7 @@ export function getBootTravel(boot: BootSignals, takeoffMs: number): number {
     let squaredRateSum = STRAIGHT_SQUARED_RATE;
     for (let index = 0; index < ratesDps.length; index++) {
         const rateRadps = ratesDps[index] * RADIANS_PER_DEGREE;
-        const weightedRate = rateRadps / (1 + Math.abs(rateRadps) / SKID_RATE_RADPS);
+        const weightedRate = rateRadps / (1 + (rateRadps / SKID_RATE_RADPS) ** 2);
         productSum += weightedRate * accelsG[index] * GRAVITY_MPS2;
         squaredRateSum += weightedRate * rateRadps;
     }
