@@ -15,7 +15,7 @@ const DEFAULT_DROP_SIGNALS: DropSignal[] = [
     'disconnectionEvent',
 ];
 
-export interface NativeConnection {
+interface NativeConnection {
     peripheral: FakePeripheral;
     isDiscovered: boolean;
     monitors: Map<string, (error: Error) => void>;

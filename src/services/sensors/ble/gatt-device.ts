@@ -8,7 +8,7 @@ import type { CharacteristicAddress, GattClient } from '../protocols/sensor-prot
 /** Fits 12 frames in a notification. iOS negotiates the MTU by itself. */
 const REQUESTED_MTU = 247;
 
-export interface GattDevice extends GattClient {
+interface GattDevice extends GattClient {
     /** Resolves to the service UUIDs. The library forgets them at each disconnection. */
     discoverServices(): Promise<string[]>;
     /** `onEnd` can be called several times for one disconnection. */
