@@ -1,6 +1,7 @@
 import { FEET, type Foot } from '@/catalog/terms';
 
 import { createBootTracker } from './boot-tracker';
+import { createClassifier } from './classifier/classifier';
 import { createSensorClock } from './clock/sensor-clock';
 import {
     createElementFinder,
@@ -21,7 +22,7 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
         hasStep: (foot, timeMs) => sensors[foot].tracker.hasStep(timeMs),
         onStep: handleStep,
     });
-    let examples = options.examples ?? [];
+    let classifier = createClassifier(options.examples ?? []);
     let run: { finder: ElementFinder; hasLeft: boolean; hasRight: boolean } | null = null;
     let latestArrivalMs = 0;
     /** Grid time minus arrival time. It keeps the grid's times small, positive and increasing. */
@@ -85,7 +86,7 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
         const finder = createElementFinder({
             buffers,
             startMs,
-            getExamples: () => examples,
+            classify: (features) => classifier.classify(features),
             onCandidate: emitCandidate,
             onElement: emitElement,
         });
@@ -117,8 +118,8 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
         restartCalibration() {
             for (const foot of FEET) sensors[foot].tracker.restartCalibration();
         },
-        setExamples(nextExamples) {
-            examples = nextExamples;
+        setExamples(examples) {
+            classifier = createClassifier(examples);
         },
     };
 }

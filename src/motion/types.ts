@@ -30,6 +30,8 @@ export interface ElementFeatures {
     values: Partial<Record<Family, Record<string, number>>>;
     /** The foot of the only sensor, after mirroring; absent with two sensors. */
     singleFoot?: Foot;
+    /** Each boot's pitch and yaw rates around the peak: the size and timing of this movement. */
+    rotationShapeDps?: number[];
 }
 
 /**

@@ -1,6 +1,6 @@
 import { getTechnique } from '@/catalog/techniques';
 import type { Direction } from '@/catalog/terms';
-import { getFamilyFeatures } from '@/motion/classifier/features';
+import { readMovement } from '@/motion/classifier/features';
 import type { DetectedElement } from '@/motion/types';
 import { scoreAttempt } from '@/scoring/score-attempt';
 import type { AttemptScore } from '@/scoring/types';
@@ -28,7 +28,7 @@ export function describeAttempt(
     const result = scoreElement(element, expectedDirection);
     const family = techniqueId
         ? getTechnique(techniqueId).family
-        : getFamilyFeatures(element.features)?.family;
+        : readMovement(element.features)?.family;
     return {
         file,
         startMs: element.startMs,

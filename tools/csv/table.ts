@@ -12,6 +12,7 @@ export interface TableRow<Column extends string> {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const MINUS_SIGN = '\u2212';
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 /** Semicolon-separated exports write 1,5 for 1.5. Three decimals could be a thousands group. */
 const DECIMAL_COMMA_PATTERN = /^[+-]?\d+,(\d{1,2}|\d{4,})$/;
@@ -59,10 +60,11 @@ export function parseTable<Column extends string, Row>(
     requiredColumns: readonly Column[],
     parseRow: (row: TableRow<Column>) => Row,
 ): Row[] {
-    const { delimiter, index: headerIndex, names } = findHeader(text, requiredColumns[0]);
+    const cleanText = text.normalize('NFKC').replace(/\r\n?/g, '\n').replaceAll(MINUS_SIGN, '-');
+    const { delimiter, index: headerIndex, names } = findHeader(cleanText, requiredColumns[0]);
     checkHeader(names, requiredColumns, headerIndex + 1);
     const fieldCount = names.findLastIndex((name) => name !== '') + 1;
-    const { data } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter });
+    const { data } = Papa.parse<string[]>(cleanText, { delimiter });
     const rows: Row[] = [];
     for (let index = headerIndex + 1; index < data.length; index++) {
         const cells = data[index];

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { classifyElement } from '@/motion/classifier/rank-techniques';
+import { createClassifier } from '@/motion/classifier/classifier';
 import type { PersonalExample } from '@/motion/types';
 
 import { detectElements } from '../analyze/detect-elements';
@@ -54,9 +54,10 @@ function classifyWithExamples(outcomes: JumpOutcome[]): Outcome[] {
                 tested.push(outcome);
             }
         }
+        const classifier = createClassifier(examples);
         return tested.map(({ label, element }) => ({
             label,
-            element: element && { ...element, ...classifyElement(element.features, examples) },
+            element: element && { ...element, ...classifier.classify(element.features) },
         }));
     });
 }

@@ -18,7 +18,7 @@ function buildProfile(technique: Technique): Profile {
     const samples = collectSamples(technique, RECORDINGS_PER_TECHNIQUE);
     const counts = SENSOR_SETS.map((sensorSet) => `${sensorSet} ${samples[sensorSet].length}`);
     console.log(`${technique.id}: ${counts.join(', ')} of ${RECORDINGS_PER_TECHNIQUE} found`);
-    const minSpreads = ELEMENT_FAMILIES[technique.family]?.featureSpreads ?? {};
+    const minSpreads = ELEMENT_FAMILIES[technique.family].featureSpreads;
     return {
         both: fitStyles(samples.both, minSpreads),
         left: fitStyles(samples.left, minSpreads),

@@ -1,11 +1,11 @@
 import { FAMILIES, FEET, type Family, type Foot } from '@/catalog/terms';
 
-import { classifyElement, type Classification } from '../classifier/rank-techniques';
+import type { Classification } from '../classifier/classifier';
 import { createSampleBlock } from '../sample-blocks';
 import { createMotionSignals, type BootBuffers } from '../signals/motion-signals';
 import { HISTORY_MS } from '../signals/signal';
 import { getLatest } from '../signals/statistics';
-import type { DetectedElement, ElementCandidate, ElementFeatures, PersonalExample } from '../types';
+import type { DetectedElement, ElementCandidate, ElementFeatures } from '../types';
 import { createArbiter, type Contender } from './arbiter';
 import { computeElementFeatures, getPeakRotationDps, measureElement } from './describe-element';
 import { ELEMENT_FAMILIES } from './element-families';
@@ -20,7 +20,7 @@ export interface ElementFinderOptions {
     /** The boots that have a sensor throughout this run. */
     buffers: Partial<Record<Foot, BootBuffers>>;
     startMs: number;
-    getExamples(): PersonalExample[];
+    classify(features: ElementFeatures): Classification;
     onCandidate(candidate: ElementCandidate): void;
     onElement(element: FoundElement): void;
 }
@@ -64,7 +64,7 @@ export function createElementFinder(options: ElementFinderOptions): ElementFinde
         const { coreStartMs, coreEndMs, isTransition = false } = span;
         if (!isTransition)
             options.onCandidate({ startMs: coreStartMs, endMs: coreEndMs, features });
-        const classification = classifyElement(features, options.getExamples());
+        const classification = options.classify(features);
         const isRecognized = isTransition || classification.techniqueId !== null;
         arbiter.submit({ family, span, isRecognized, features, classification });
     }
