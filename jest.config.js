@@ -25,6 +25,9 @@ function createSharedOptions(platform) {
             '^@/(.*)$': '<rootDir>/src/$1',
             // The CommonJS entry of three is deprecated, and tests use only its math classes.
             '^three$': '<rootDir>/node_modules/three/build/three.core.js',
+            // Metro takes the source; the CommonJS build's gesture callbacks are not worklets.
+            '^react-native-gesture-handler/ReanimatedSwipeable$':
+                '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
             '^lucide-react-native/icons/(.*)$':
                 '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
         },

@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.sourceExts.push('sql');
-// The browser preview loads SQLite as WebAssembly, and the stand-in replays CSV recordings.
-config.resolver.assetExts.push('wasm', 'csv');
+// The browser preview loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

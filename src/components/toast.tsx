@@ -10,6 +10,9 @@ import { Text } from './primitives/text';
 const NOTICE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 7000;
 
+/** Keeps a toast above the tab bar and a screen's main button. */
+const BOTTOM_CLEARANCE_PT = 148;
+
 interface ToastAction {
     label: string;
     onPress: () => void;
@@ -53,17 +56,21 @@ function renderNotice({ text1, props, isVisible }: ToastConfigParams<{ action?: 
 const toastConfig = { notice: renderNotice };
 
 export function ToastHost() {
-    const { theme, rt: runtime } = useUnistyles();
+    const { rt: runtime } = useUnistyles();
 
     return (
-        <Toast config={toastConfig} type="notice" topOffset={runtime.insets.top + theme.space(2)} />
+        <Toast
+            config={toastConfig}
+            type="notice"
+            position="bottom"
+            bottomOffset={runtime.insets.bottom + BOTTOM_CLEARANCE_PT}
+        />
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
     notice: {
-        // Leaves the header buttons on both sides free.
-        maxWidth: '66%',
+        maxWidth: '92%',
         paddingHorizontal: theme.space(4.5),
         borderRadius: theme.radius.banner,
         backgroundColor: theme.colors.text,

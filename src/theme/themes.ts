@@ -18,8 +18,8 @@ const darkColors = {
     accentSubtle: '#13292c',
     /** Accent text on a fill of the text color. */
     accentOnInverse: '#0e7490',
-    switchTrack: '#0891b2',
-    switchThumb: '#ffffff',
+    /** Selected text stays readable on it in both themes. */
+    selection: '#0891b2',
     secondSeries: '#c4b5fd',
     warning: '#fbbf24',
     warningSubtle: '#2b220d',
@@ -41,7 +41,8 @@ const lightColors: typeof darkColors = {
     secondSeries: '#6d28d9',
     warning: '#b45309',
     warningSubtle: '#fff8e6',
-    danger: '#dc2626',
+    // Red 600 falls just short of WCAG AA on a card.
+    danger: '#c81e1e',
 };
 
 /** Each weight is its own font family, because Android cannot select a weight of a loaded font. */

@@ -15,7 +15,7 @@ export function Input({ style, ...props }: TextInputProps) {
     return (
         <TextInput
             placeholderTextColor={theme.colors.muted}
-            selectionColor={theme.colors.switchTrack}
+            selectionColor={theme.colors.selection}
             keyboardAppearance={theme.isDark ? 'dark' : 'light'}
             maxFontSizeMultiplier={1.5}
             onFocus={handleFocus}
@@ -31,6 +31,7 @@ const styles = StyleSheet.create((theme) => ({
         fontFamily: theme.fontFamilies.regular,
         fontSize: theme.typography.body.fontSize,
         color: theme.colors.text,
+        outlineStyle: 'solid',
         outlineWidth: 0,
     },
 }));

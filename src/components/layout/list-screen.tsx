@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { VStack } from '../primitives/stack';
-import { ScreenFrame, ScreenTitle, type ScreenFrameProps } from './screen';
+import { ScreenFrame, ScreenTitle, useCompactTitle, type ScreenFrameProps } from './screen';
 
 /** A virtualized list between the screen's gutters. */
 export function List<Item>(props: FlashListProps<Item>) {
@@ -31,9 +31,12 @@ interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
 }
 
 export function ListScreen<Item>({ title, list, children, ...frameProps }: ListScreenProps<Item>) {
+    const { compactTitle, scrollProps } = useCompactTitle(title);
+
     return (
-        <ScreenFrame {...frameProps}>
+        <ScreenFrame {...frameProps} compactTitle={compactTitle}>
             <List
+                {...scrollProps}
                 {...list}
                 ListHeaderComponent={
                     <VStack gap={3} style={styles.header}>

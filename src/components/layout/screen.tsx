@@ -1,16 +1,38 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { BackButton } from '../buttons/back-button';
 import { HStack, VStack } from '../primitives/stack';
 import { Text } from '../primitives/text';
 
+const SCROLL_EVENT_INTERVAL_MS = 50;
+
+/** How far the content scrolls before its large title is out of sight. */
+const TITLE_HEIGHT_PT = 36;
+
+/** Gives `title` to the header once the scroll view that takes `scrollProps` has hidden it. */
+export function useCompactTitle(title: string | undefined) {
+    const [isScrolled, setIsScrolled] = useState(false);
+
+    function onScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {
+        setIsScrolled(nativeEvent.contentOffset.y > TITLE_HEIGHT_PT);
+    }
+
+    return {
+        compactTitle: isScrolled ? title : undefined,
+        scrollProps: { onScroll, scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS },
+    };
+}
+
 export interface ScreenFrameProps {
     /** A tab has no back button, and the tab bar keeps it clear of the home indicator. */
     isTab?: boolean;
     /** Replaces the back button. */
     leading?: ReactNode;
+    compactTitle?: string;
+    /** Shown in the header until the compact title replaces it. */
+    greeting?: string;
     actions?: ReactNode;
     /** Stays below the content while the content scrolls. */
     footer?: ReactNode;
@@ -21,6 +43,8 @@ export interface ScreenFrameProps {
 export function ScreenFrame({
     isTab = false,
     leading = isTab ? null : <BackButton />,
+    compactTitle,
+    greeting,
     actions,
     footer,
     children,
@@ -28,8 +52,17 @@ export function ScreenFrame({
     return (
         <View style={styles.frame(isTab)}>
             <HStack gap={2} style={styles.header}>
-                <HStack isFlexible gap={4}>
+                <HStack isFlexible gap={3}>
                     {leading}
+                    {compactTitle === undefined ? (
+                        <Text color="muted" numberOfLines={1}>
+                            {greeting}
+                        </Text>
+                    ) : (
+                        <Text aria-hidden variant="heading" numberOfLines={1}>
+                            {compactTitle}
+                        </Text>
+                    )}
                 </HStack>
                 {actions}
             </HStack>
@@ -65,10 +98,21 @@ export function ScreenContent({ title, children }: { title?: string; children: R
     );
 }
 
-export function Screen({ title, children, ...frameProps }: ScreenFrameProps & { title?: string }) {
+interface ScreenProps extends ScreenFrameProps {
+    title?: string;
+}
+
+/** `compactTitle` defaults to `title`; a screen that draws its own title passes it instead. */
+export function Screen({ title, children, ...frameProps }: ScreenProps) {
+    const { compactTitle, scrollProps } = useCompactTitle(frameProps.compactTitle ?? title);
+
     return (
-        <ScreenFrame {...frameProps}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroller}>
+        <ScreenFrame {...frameProps} compactTitle={compactTitle}>
+            <ScrollView
+                {...scrollProps}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.scroller}
+            >
                 <ScreenContent title={title}>{children}</ScreenContent>
             </ScrollView>
         </ScreenFrame>

@@ -13,8 +13,14 @@ interface Statistic {
 export function StatisticGrid({ statistics }: { statistics: Statistic[] }) {
     return (
         <HStack align="flex-start" style={styles.grid}>
-            {statistics.map(({ label, value, unit }) => (
-                <VStack key={label} accessible style={styles.cell}>
+            {statistics.map(({ label, value, unit = '' }) => (
+                <VStack
+                    key={label}
+                    accessible
+                    role="group"
+                    aria-label={`${label}: ${value} ${unit}`.trim()}
+                    style={styles.cell}
+                >
                     <Text variant="figure" isTabular>
                         {value}
                         {unit ? <Text variant="detail" color="muted">{` ${unit}`}</Text> : null}

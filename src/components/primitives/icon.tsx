@@ -14,5 +14,13 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled = false 
     const { theme } = useUnistyles();
     const stroke = theme.colors[color];
 
-    return <Glyph aria-hidden size={size} color={stroke} fill={isFilled ? stroke : 'none'} />;
+    return (
+        <Glyph
+            aria-hidden
+            size={size}
+            color={stroke}
+            fill={isFilled ? stroke : 'none'}
+            style={{ flexShrink: 0 }}
+        />
+    );
 }

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/buttons/icon-button';
 import { Card } from '@/components/layout/card';
 import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/primitives/text';
+import { useTechniqueName } from '@/components/technique/technique-row';
 import { playSelectionHaptic } from '@/helpers/haptics';
 import type { AttemptDetail } from '@/hooks/data-types';
 import { useSetFavorite } from '@/hooks/use-attempts';
@@ -25,6 +26,7 @@ function Analysis({ attempt }: { attempt: AttemptDetail }) {
     const setFavorite = useSetFavorite();
     const [sheet, setSheet] = useState<AttemptSheetName | null>(null);
     const { id, techniqueId, favorite } = attempt;
+    const name = useTechniqueName(techniqueId);
 
     function toggleFavorite() {
         playSelectionHaptic();
@@ -33,6 +35,7 @@ function Analysis({ attempt }: { attempt: AttemptDetail }) {
 
     return (
         <Screen
+            compactTitle={name}
             actions={
                 <>
                     <IconButton

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { useUnistyles } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { EdgewiseMark } from '@/components/art/edgewise-mark';
 import { Screen } from '@/components/layout/screen';
@@ -31,7 +31,7 @@ export function SettingsScreen() {
                 )}
             </QueryState>
             <DataSettings />
-            <VStack align="center" gap={1}>
+            <VStack align="center" gap={1} style={styles.about}>
                 <EdgewiseMark size={40} color={colors.muted} />
                 <Text variant="detail" color="muted">
                     {t('settings.version', { version: Constants.expoConfig?.version })}
@@ -40,3 +40,7 @@ export function SettingsScreen() {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    about: { paddingTop: theme.space(4) },
+}));

@@ -24,7 +24,7 @@ function TechniqueDetail({ technique }: { technique: Technique }) {
     const adaptSides = (text: string) => (isMirrored ? mirrorSides(text) : text);
 
     return (
-        <Screen footer={<AddToTodayButton technique={technique} />}>
+        <Screen compactTitle={technique.name} footer={<AddToTodayButton technique={technique} />}>
             <VStack gap={1}>
                 <ScreenTitle>{technique.name}</ScreenTitle>
                 <TechniqueFacts technique={technique} />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/buttons/icon-button';
 import { Screen } from '@/components/layout/screen';
-import { Text } from '@/components/primitives/text';
 import { QueryState } from '@/components/states/query-state';
 import { useLiveSession } from '@/hooks/use-live-session';
 import { useProfile } from '@/hooks/use-profile';
@@ -28,12 +27,8 @@ export function TodayScreen() {
         <Screen
             isTab
             title={t('today.title')}
-            leading={
-                profile?.nickname ? (
-                    <Text color="muted" numberOfLines={1}>
-                        {t('today.greeting', { nickname: profile.nickname })}
-                    </Text>
-                ) : null
+            greeting={
+                profile?.nickname ? t('today.greeting', { nickname: profile.nickname }) : undefined
             }
             actions={
                 <IconButton

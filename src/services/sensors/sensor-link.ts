@@ -39,7 +39,7 @@ export interface SensorLink {
     getStatus(): Promise<BluetoothStatus>;
     /** Reports each advertisement of a supported sensor until the result is called. */
     scan(onSensor: (sensor: DiscoveredSensor) => void): Unsubscribe;
-    /** Resolves once frames are streaming; rejects on failure or after `timeoutMs`. */
+    /** Resolves once frames are streaming. `timeoutMs` limits the wait for the radio connection. */
     connect(sensorId: string, timeoutMs?: number): Promise<SensorInfo>;
     /** Also cancels a pending `connect`. Emits no `disconnected` event. */
     disconnect(sensorId: string): Promise<void>;

@@ -46,28 +46,34 @@ export function LiveFeed({ session }: { session: LiveSession }) {
     const earlierAttempts = attempts.data?.slice(1) ?? [];
 
     return (
-        <List
-            {...ATTEMPT_LIST_PROPS}
-            data={earlierAttempts}
-            onEndReached={() => loadNextPage(attempts)}
-            ListHeaderComponent={
-                <VStack gap={2} style={styles.header}>
-                    <StatusBanner session={session} hasAttempts={latestAttempt !== undefined} />
-                    <CompletionBanner />
-                    {latestAttempt ? (
-                        <LatestAttempt attempt={latestAttempt} />
-                    ) : (
-                        <QueryState query={attempts}>
-                            {() => <EmptyFeed session={session} />}
-                        </QueryState>
-                    )}
-                    {earlierAttempts.length > 0 && <Separator />}
-                </VStack>
-            }
-        />
+        <>
+            {/* Outside the list, so that it stays in sight while the feed is scrolled. */}
+            <VStack style={styles.status}>
+                <StatusBanner session={session} hasAttempts={latestAttempt !== undefined} />
+            </VStack>
+            <List
+                {...ATTEMPT_LIST_PROPS}
+                data={earlierAttempts}
+                onEndReached={() => loadNextPage(attempts)}
+                ListHeaderComponent={
+                    <VStack gap={2} style={styles.header}>
+                        <CompletionBanner />
+                        {latestAttempt ? (
+                            <LatestAttempt attempt={latestAttempt} />
+                        ) : (
+                            <QueryState query={attempts}>
+                                {() => <EmptyFeed session={session} />}
+                            </QueryState>
+                        )}
+                        {earlierAttempts.length > 0 && <Separator />}
+                    </VStack>
+                }
+            />
+        </>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
-    header: { paddingTop: theme.space(4) },
+    status: { paddingTop: theme.space(2), paddingHorizontal: theme.gutter },
+    header: { paddingTop: theme.space(2) },
 }));

@@ -30,7 +30,9 @@ function SensorLine() {
     const { t } = useTranslation('common');
     const sensors = usePairedSensors();
     const statuses = FEET.map(
-        (foot) => sensors[foot] && `${t(`foot.${foot}`)} ${describeSensorStatus(sensors[foot])}`,
+        (foot) =>
+            sensors[foot] &&
+            `${t(`foot.${foot}`)} ${describeSensorStatus(sensors[foot]).toLowerCase()}`,
     );
 
     return (

@@ -25,7 +25,7 @@ function SensorChip({ foot, sensor }: { foot: Foot; sensor: PairedSensor | null 
         >
             <Circle size={8} color={getSensorStatusColor(sensor)} />
             <HStack isFlexible style={styles.labels}>
-                <Text variant="detailLabel">{showsBattery ? skate : t(`foot.${foot}`)}</Text>
+                <Text variant="detailLabel">{skate}</Text>
                 <Text variant="detail" color={sensor?.isBatteryLow ? 'warning' : 'muted'} isTabular>
                     {status}
                 </Text>
