@@ -3,6 +3,7 @@ import { MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
 import { FEET, type Foot, getOtherFoot } from '@/catalog/terms';
 
 import { BODY_DIMENSIONS, type SkaterPose } from '../../simulator/model/pose';
+import { filterExtremes, smoothSeries } from '../smooth-series';
 import {
     ANKLE_OFFSET,
     attachBone,
@@ -25,11 +26,13 @@ const LEAN_DEG_PER_M_OF_CROUCH = 90;
 const LEAN_DEG_PER_M_OF_REACH = 22;
 /** The hips sit back as the trunk leans, which keeps the center of mass over the blade. */
 const SETBACK_M_PER_DEG = 0.002;
+const REACH_SOFTNESS_M = 0.01;
 /** A knee points mostly along its boot, and by this share along the pelvis. */
 const KNEE_PELVIS_SHARE = 0.25;
 /** A free leg straightens as its blade rises and as it moves away from under the hip. */
 const STRETCH_LIFT_RANGE_M = [0.005, 0.085] as const;
 const STRETCH_SPREAD_RANGE_M = [0.1, 0.36] as const;
+const STRETCH_EASING_FRAME_COUNT = 7;
 const STRETCHED_LEG_LENGTH = 0.995 * BODY_DIMENSIONS.legLengthM;
 
 function getAnkle(pose: SkaterPose, side: Foot): Vector3 {
@@ -59,7 +62,8 @@ function getAnkleRise(pose: SkaterPose): number {
 }
 
 /** Tips and shifts the simulator's pelvis, then lowers it if a boot has gone out of reach. */
-function solvePelvis(pose: SkaterPose, leanDeg: number): Transform {
+function solvePelvis(pose: SkaterPose): Transform {
+    const leanDeg = getLeanDeg(pose);
     const pelvis = attachBone(
         toTransform(pose.pelvis),
         new Vector3(-SETBACK_M_PER_DEG * leanDeg, 0, getAnkleRise(pose)),
@@ -69,12 +73,14 @@ function solvePelvis(pose: SkaterPose, leanDeg: number): Transform {
         const { x, y, z } = transformPoint(pelvis, getHipOffset(side)).sub(getAnkle(pose, side));
         return z - Math.sqrt(BODY_DIMENSIONS.legLengthM ** 2 - x * x - y * y);
     });
-    pelvis.position.z -= Math.max(0, ...shortfalls);
+    // A smooth maximum (log-sum-exp) of 0 and the shortfalls, so that a knee never snaps straight.
+    const sum = shortfalls.reduce((total, value) => total + Math.exp(value / REACH_SOFTNESS_M), 1);
+    pelvis.position.z -= REACH_SOFTNESS_M * Math.log(sum);
     return pelvis;
 }
 
-/** The simulator places a free boot without a knee; this moves it outward to straighten the leg. */
-function stretchFreeLeg(pose: SkaterPose, pelvis: Transform, side: Foot): Transform {
+/** The horizontal offset of a raised boot that would straighten its leg. */
+function getStretch(pose: SkaterPose, pelvis: Transform, side: Foot): Vector3 {
     const boot = toTransform(pose[side]);
     const leg = getAnkle(pose, side).sub(transformPoint(pelvis, getHipOffset(side)));
     const spread = leg.clone().projectOnPlane(getAxis(toTransform(pose.pelvis), 'z'));
@@ -87,8 +93,22 @@ function stretchFreeLeg(pose: SkaterPose, pelvis: Transform, side: Foot): Transf
     const direction = spread.setZ(0).normalize();
     const along = leg.dot(direction);
     const slack = Math.max(STRETCHED_LEG_LENGTH ** 2 - leg.lengthSq(), 0);
-    boot.position.addScaledVector(direction, share * (Math.sqrt(along ** 2 + slack) - along));
-    return boot;
+    return direction.multiplyScalar(share * (Math.sqrt(along ** 2 + slack) - along));
+}
+
+/** The boot of `side` in each frame. Its stretch eases in after a lift, and out before a landing. */
+function placeBoots(poses: SkaterPose[], pelvises: Transform[], side: Foot): Transform[] {
+    const stretches = poses.map((pose, index) => getStretch(pose, pelvises[index], side));
+    const lengths = stretches.map((stretch) => stretch.length());
+    const easedLengths = smoothSeries(
+        filterExtremes(lengths, STRETCH_EASING_FRAME_COUNT, Math.min),
+        STRETCH_EASING_FRAME_COUNT / 2,
+    );
+    return poses.map((pose, index) => {
+        const boot = toTransform(pose[side]);
+        boot.position.add(stretches[index].clampLength(0, Math.max(easedLengths[index], 0)));
+        return boot;
+    });
 }
 
 function createLimbBone(joint: Vector3, end: Vector3, hingeAxis: Vector3): Transform {
@@ -121,14 +141,22 @@ function solveLeg(pelvis: Transform, boot: Transform, side: Foot): Leg {
     };
 }
 
-/** Extends the simulator's boots and pelvis to the whole body. A boot on the ice does not move. */
-export function solveBody(pose: SkaterPose, posture: Posture): BodyPose {
-    const leanDeg = getLeanDeg(pose);
-    const pelvis = solvePelvis(pose, leanDeg);
-    const { chest, head } = solveSpine(pelvis, posture);
-    const solveSide = (side: Foot) => ({
-        ...solveLeg(pelvis, stretchFreeLeg(pose, pelvis, side), side),
-        ...solveArm(chest, side, posture[side]),
+/**
+ * Extends the simulator's boots and pelvis to the whole body, from one pose and one posture for
+ * each video frame. A boot on the ice stays where the simulator puts it.
+ */
+export function solveBodies(poses: SkaterPose[], postures: Posture[]): BodyPose[] {
+    const pelvises = poses.map(solvePelvis);
+    const boots = {
+        left: placeBoots(poses, pelvises, 'left'),
+        right: placeBoots(poses, pelvises, 'right'),
+    };
+    return pelvises.map((pelvis, index) => {
+        const { chest, head } = solveSpine(pelvis, postures[index]);
+        const solveSide = (side: Foot) => ({
+            ...solveLeg(pelvis, boots[side][index], side),
+            ...solveArm(chest, side, postures[index][side]),
+        });
+        return { pelvis, chest, head, left: solveSide('left'), right: solveSide('right') };
     });
-    return { pelvis, chest, head, left: solveSide('left'), right: solveSide('right') };
 }

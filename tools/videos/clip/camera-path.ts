@@ -5,7 +5,7 @@ import { FEET } from '@/catalog/terms';
 import { type BodyPose, transformPoint } from '../body/skeleton';
 import type { Storyboard } from '../storyboards/storyboard';
 import { FRAMES_PER_SECOND, VIDEO_HEIGHT_PX, VIDEO_WIDTH_PX } from '../video-format';
-import { smoothRows, smoothSeries } from './smooth-series';
+import { filterExtremes, smoothRows, smoothSeries } from '../smooth-series';
 
 const FIELD_OF_VIEW_DEG = 25;
 /** High enough to show the shape of a tracing, and low enough to show which edge is down. */
@@ -92,11 +92,7 @@ function findFittingDistance(points: Vector3[], target: Vector3, direction: Vect
 /** A smooth series that stays near or above the peaks of `values`. */
 function getUpperEnvelope(values: number[]): number[] {
     const sigma = FRAMING_SMOOTHING_S * FRAMES_PER_SECOND;
-    const radius = Math.round(1.5 * sigma);
-    const peaks = values.map((_, index) =>
-        Math.max(...values.slice(Math.max(index - radius, 0), index + radius + 1)),
-    );
-    return smoothSeries(peaks, sigma);
+    return smoothSeries(filterExtremes(values, Math.round(1.5 * sigma), Math.max), sigma);
 }
 
 /** A camera that follows the skater, as close as it can be without cropping the body. */

@@ -5,14 +5,14 @@ import type { VideoPhase } from '@/catalog/video-phases';
 
 import { DEMONSTRATION_RATE_HZ, simulateDemonstration } from '../../simulator/demonstration';
 import type { SkaterPose } from '../../simulator/model/pose';
-import { solveBody } from '../body/solve-body';
+import { solveBodies } from '../body/solve-body';
 import type { ArmAngles, Posture } from '../body/upper-body';
 import { STORYBOARDS } from '../storyboards/storyboards';
 import { FRAMES_PER_SECOND } from '../video-format';
 import { planCameraPath } from './camera-path';
 import { findCueIndices, listCueValues } from './cue-track';
 import { interpolatePose } from './interpolate-pose';
-import { smoothRows, smoothSeries } from './smooth-series';
+import { smoothRows, smoothSeries } from '../smooth-series';
 
 const MAX_FRAME_COUNT = 8 * FRAMES_PER_SECOND;
 /** In video time, so that the arms move faster against the feet in slow motion. */
@@ -86,10 +86,12 @@ export function createClip(techniqueId: TechniqueId) {
     const frameValues = poseIndices.map((index) => cueValues[Math.floor(index)]);
     const postures = smoothPostures(frameValues.map(({ posture }) => posture));
     const motion = measureMotion(poses);
-    const frames = poseIndices.map((index, frameIndex) => {
-        const pose = interpolatePose(poses, index);
-        return { ...motion[Math.floor(index)], pose, body: solveBody(pose, postures[frameIndex]) };
-    });
+    const framePoses = poseIndices.map((index) => interpolatePose(poses, index));
+    const frames = solveBodies(framePoses, postures).map((body, frameIndex) => ({
+        ...motion[Math.floor(poseIndices[frameIndex])],
+        pose: framePoses[frameIndex],
+        body,
+    }));
     const cameras = planCameraPath(frames, camera);
     const posterFrameIndices = findCueIndices(poses, poster).map((posterIndex) =>
         poseIndices.findIndex((index) => index >= posterIndex),

@@ -34,3 +34,14 @@ export function smoothRows(rows: number[][], sigma: number): number[][] {
     );
     return rows.map((_, index) => columns.map((column) => column[index]));
 }
+
+/** Replaces each value by `select` (`Math.min` or `Math.max`) of those within `radius` samples. */
+export function filterExtremes(
+    values: number[],
+    radius: number,
+    select: (...window: number[]) => number,
+): number[] {
+    return values.map((_, index) =>
+        select(...values.slice(Math.max(index - radius, 0), index + radius + 1)),
+    );
+}
