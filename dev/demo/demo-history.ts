@@ -18,30 +18,34 @@ const MINUTE_MS = 60_000;
 const SESSION_START_MS = 17 * 60 * MINUTE_MS;
 const ATTEMPT_INTERVAL_MS = 2.5 * MINUTE_MS;
 
+/** Commits cost more than the simulation, and an interrupted day must leave no open session. */
+function runInOneTransaction(database: Database, task: (transaction: Database) => Promise<void>) {
+    return database.write((executor) =>
+        task({ ...database, read: (read) => read(executor), write: (write) => write(executor) }),
+    );
+}
+
 /** Each attempt is simulated and detected on its own, so that the writes between let the UI run. */
 async function saveDemoSession(database: Database, day: DemoDay, direction: Direction) {
     const startedAtMs = getDayStartMs(day.dayKey) + SESSION_START_MS;
     const { id: sessionId } = await createSession(database, { startedAtMs, sensorIds: [] });
     let activeMs = ATTEMPT_INTERVAL_MS;
-    try {
-        for (const { techniqueId, targetAttempts } of day.items) {
-            for (let attemptIndex = 0; attemptIndex < targetAttempts; attemptIndex += 1) {
-                const seed = Math.round(day.progress * 1e8) + activeMs;
-                const form = drawDemoForm(day.progress, seed);
-                const rows = createPracticeRows({ techniqueId, seed, direction, ...form });
-                for (const detected of detectElements(rows)) {
-                    const element = {
-                        ...detected,
-                        startMs: startedAtMs + activeMs + detected.startMs,
-                    };
-                    await saveAttempt(database, { id: createId(), sessionId, element });
-                }
-                activeMs += ATTEMPT_INTERVAL_MS;
+    for (const { techniqueId, targetAttempts } of day.items) {
+        for (let attemptIndex = 0; attemptIndex < targetAttempts; attemptIndex += 1) {
+            const seed = Math.round(day.progress * 1e8) + activeMs;
+            const form = drawDemoForm(day.progress, seed);
+            const rows = createPracticeRows({ techniqueId, seed, direction, ...form });
+            for (const detected of detectElements(rows)) {
+                const element = {
+                    ...detected,
+                    startMs: startedAtMs + activeMs + detected.startMs,
+                };
+                await saveAttempt(database, { id: createId(), sessionId, element });
             }
+            activeMs += ATTEMPT_INTERVAL_MS;
         }
-    } finally {
-        await endSession(database, sessionId, { endedAtMs: startedAtMs + activeMs, activeMs });
     }
+    await endSession(database, sessionId, { endedAtMs: startedAtMs + activeMs, activeMs });
 }
 
 /**
@@ -61,9 +65,11 @@ export async function loadDemoHistory(
     const { repeatsDaily } = await openTodoList(database, todayKey, nowMs);
 
     for (const day of days.filter(({ dayKey }) => !skatedDayKeys.includes(dayKey))) {
-        // With "Repeat daily" on, editing any day's list would replace the template.
-        if (!repeatsDaily) await addTodoItems(database, day.dayKey, day.items, nowMs);
-        await saveDemoSession(database, day, expectedDirection);
+        await runInOneTransaction(database, async (transaction) => {
+            // With "Repeat daily" on, editing any day's list would replace the template.
+            if (!repeatsDaily) await addTodoItems(transaction, day.dayKey, day.items, nowMs);
+            await saveDemoSession(transaction, day, expectedDirection);
+        });
         onProgress(day.progress);
     }
 }

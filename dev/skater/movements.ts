@@ -28,13 +28,21 @@ const MOVEMENT_DEFAULTS = {
     sensors: LEVEL_SENSORS,
 } as const;
 
+/** One full set, and so one attempt. Other families ignore it. */
+const SET_REPETITION_COUNT = 8;
+
 export type TechniqueOptions = Partial<Omit<Parameters<typeof simulateElement>[0], 'techniqueId'>>;
 
 export function createTechniqueRows(
     techniqueId: TechniqueId,
     options: TechniqueOptions = {},
 ): RecordingRow[] {
-    return simulateElement({ ...MOVEMENT_DEFAULTS, ...options, techniqueId }).rows;
+    return simulateElement({
+        ...MOVEMENT_DEFAULTS,
+        repetitionCount: SET_REPETITION_COUNT,
+        ...options,
+        techniqueId,
+    }).rows;
 }
 
 /** A movement outside the catalog that the pipeline logs as unrecognized. */

@@ -16,8 +16,9 @@ import { createPracticeRows } from './practice-attempts';
 const POLL_INTERVAL_MS = 500;
 const FAULT_PROBABILITY = 0.5;
 /** The first attempt is clean and short, so that its detection comes within 15 s of Start. */
-const FIRST_ATTEMPT_LENGTHS: Partial<Record<Family, TechniqueOptions>> = {
-    set: { repetitionCount: 5 },
+const FIRST_ATTEMPT_OPTIONS: Partial<Record<Family, TechniqueOptions>> = {
+    // An advanced skater's repetitions are the quickest.
+    set: { repetitionCount: 5, level: 'advanced' },
     spin: { revolutionCount: 4 },
 };
 
@@ -41,12 +42,12 @@ export function useAutomaticSkater({ link, automaticSkaterStore }: DevPlatform):
         const isFirstAttempt = attemptCount.current === 0;
         attemptCount.current += 1;
         const rows = createPracticeRows({
-            ...(isFirstAttempt && FIRST_ATTEMPT_LENGTHS[getTechnique(techniqueId).family]),
             techniqueId,
             seed: attemptCount.current,
             level: profile.level,
             direction: profile.expectedDirection,
             faultProbability: isFirstAttempt ? 0 : FAULT_PROBABILITY,
+            ...(isFirstAttempt && FIRST_ATTEMPT_OPTIONS[getTechnique(techniqueId).family]),
         });
         void link.play(rows);
     });
