@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import profilesJson from './profiles.json';
 
@@ -7,7 +7,8 @@ export type SensorSet = (typeof SENSOR_SETS)[number];
 
 /** One style of a technique: each feature's mean and standard deviation. */
 const styleSchema = z.record(z.string(), z.tuple([z.number(), z.number().positive()]));
-const profileSchema = z.record(z.enum(SENSOR_SETS), z.array(styleSchema));
+const stylesSchema = z.array(styleSchema);
+const profileSchema = z.object({ both: stylesSchema, left: stylesSchema, right: stylesSchema });
 
 export type ProfileStyle = z.infer<typeof styleSchema>;
 export type Profile = z.infer<typeof profileSchema>;

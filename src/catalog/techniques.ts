@@ -1,24 +1,24 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import catalogEntries from './techniques.json';
 import { CATEGORIES, FAMILIES, TECHNIQUE_IDS, type TechniqueId } from './terms';
 
-const textSchema = z.string().check(z.minLength(1));
+const textSchema = z.string().min(1);
 
 const techniqueSchema = z.strictObject({
     id: z.enum(TECHNIQUE_IDS),
     name: textSchema,
     category: z.enum(CATEGORIES),
     family: z.enum(FAMILIES),
-    difficulty: z.int().check(z.minimum(1), z.maximum(5)),
+    difficulty: z.number().int().min(1).max(5),
     /** The video and the words "left" and "right" are mirrored for a clockwise skater. */
     sided: z.boolean(),
-    videoAsset: z.string().check(z.endsWith('.mp4')),
+    videoAsset: z.string().endsWith('.mp4'),
     /** Key of the technique's classifier profile. */
     modelKey: z.enum(TECHNIQUE_IDS),
     summary: textSchema,
     /** Written for a counter-clockwise skater; "left" and "right" only ever name a side. */
-    cues: z.array(textSchema).check(z.minLength(3), z.maxLength(4)),
+    cues: z.array(textSchema).min(3).max(4),
     /** Other names that the library search accepts. */
     aliases: z.array(textSchema),
 });

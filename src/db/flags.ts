@@ -1,13 +1,13 @@
 import mitt from 'mitt';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** A missing or invalid stored value reads as the default that follows its schema. */
 const FLAG_SCHEMAS = {
-    onboardingStep: z.catch(z.enum(['profile', 'handedness', 'pairing']), 'profile'),
-    lastOpenedDayKey: z.catch(z.nullable(z.string()), null),
-    theme: z.catch(z.enum(['dark', 'light', 'system']), 'dark'),
-    isSoundOn: z.catch(z.boolean(), true),
-    isSpeechOn: z.catch(z.boolean(), false),
+    onboardingStep: z.enum(['profile', 'handedness', 'pairing']).catch('profile'),
+    lastOpenedDayKey: z.string().nullable().catch(null),
+    theme: z.enum(['dark', 'light', 'system']).catch('dark'),
+    isSoundOn: z.boolean().catch(true),
+    isSpeechOn: z.boolean().catch(false),
 };
 
 export type Flags = { [Name in keyof typeof FLAG_SCHEMAS]: z.infer<(typeof FLAG_SCHEMAS)[Name]> };

@@ -1,5 +1,5 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 // Each rule serves a form and a repository. An issue's message is a code that the form translates:
 // 'required', 'tooLong' or 'outOfRange'.
@@ -26,17 +26,15 @@ export function countCharacters(text: string): number {
 }
 
 function createTextRule(maxLength: number) {
-    return z.string().check(
-        z.maxLength(maxLength * MAX_CODE_UNITS_PER_CHARACTER, { error: 'tooLong', abort: true }),
-        z.refine((text) => countCharacters(text) <= maxLength, 'tooLong'),
-    );
+    return z
+        .string()
+        .max(maxLength * MAX_CODE_UNITS_PER_CHARACTER, 'tooLong')
+        .pipe(z.string().refine((text) => countCharacters(text) <= maxLength, 'tooLong'))
+        .transform(normalizeText);
 }
 
 function createOptionalTextRule(maxLength: number) {
-    return z.pipe(
-        createTextRule(maxLength),
-        z.transform((text) => normalizeText(text) || null),
-    );
+    return createTextRule(maxLength).transform((text) => text || null);
 }
 
 /** Accepts decimal digits only: `Number` alone would also accept "1e2" and "0x10". */
@@ -49,22 +47,25 @@ export const nicknameRule = createOptionalTextRule(MAX_NICKNAME_LENGTH);
 
 export const noteRule = createOptionalTextRule(MAX_NOTE_LENGTH);
 
-export const sensorNameRule = z.pipe(
-    z.pipe(createTextRule(MAX_SENSOR_NAME_LENGTH), z.transform(normalizeText)),
-    z.string().check(z.minLength(1, 'required')),
+export const sensorNameRule = createTextRule(MAX_SENSOR_NAME_LENGTH).pipe(
+    z.string().min(1, 'required'),
 );
 
-export const targetAttemptsRule = z.pipe(
-    z.pipe(
-        z.union([z.string(), z.number()], 'outOfRange'),
-        z.transform((value) => (typeof value === 'string' ? parseDigits(value) : value)),
-    ),
-    z
-        .int('outOfRange')
-        .check(z.gte(MIN_TARGET_ATTEMPTS, 'outOfRange'), z.lte(MAX_TARGET_ATTEMPTS, 'outOfRange')),
-);
+export const targetAttemptsRule = z
+    .union([z.string().transform(parseDigits), z.number()], {
+        errorMap: () => ({ message: 'outOfRange' }),
+    })
+    .refine(
+        (count) =>
+            Number.isInteger(count) && count >= MIN_TARGET_ATTEMPTS && count <= MAX_TARGET_ATTEMPTS,
+        'outOfRange',
+    );
 
-function parseInput<Output>(rule: z.ZodMiniType<Output>, value: unknown, requirement: string) {
+function parseInput<Output>(
+    rule: z.ZodType<Output, z.ZodTypeDef, unknown>,
+    value: unknown,
+    requirement: string,
+) {
     const result = rule.safeParse(value);
     if (!result.success) {
         const received =

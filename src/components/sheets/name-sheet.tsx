@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { TextField } from '../forms/text-field';
 import { FormSheet } from './form-sheet';
@@ -9,7 +9,7 @@ interface NameSheetProps<Name> {
     title: string;
     label: string;
     initialName: string;
-    rule: z.ZodMiniType<Name, string>;
+    rule: z.ZodType<Name, z.ZodTypeDef, string>;
     characterLimit: number;
     isBusy: boolean;
     onSubmit: (name: Name) => void;

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { SessionRow } from '@/components/attempts/session-row';
 import { Button } from '@/components/buttons/button';
@@ -15,7 +15,7 @@ import type { DayKey } from '@/helpers/day-keys';
 import type { SessionOverview } from '@/hooks/data-types';
 import { useDaySessions } from '@/hooks/use-history';
 
-const dayKeySchema = z.iso.date();
+const dayKeySchema = z.string().date();
 
 function Day({ dayKey }: { dayKey: DayKey }) {
     const { t } = useTranslation(['screens', 'common']);

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { SKILL_LEVELS } from '@/catalog/terms';
 import { Button } from '@/components/buttons/button';

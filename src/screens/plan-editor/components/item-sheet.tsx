@@ -4,7 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { getTechnique } from '@/catalog/techniques';
 import { IconButton } from '@/components/buttons/icon-button';
