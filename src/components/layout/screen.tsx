@@ -42,7 +42,7 @@ export interface ScreenFrameProps {
 /** The header buttons and the footer, around content that brings its own scroll view. */
 export function ScreenFrame({
     isTab = false,
-    leading = isTab ? null : <BackButton />,
+    leading,
     compactTitle,
     greeting,
     actions,
@@ -53,7 +53,7 @@ export function ScreenFrame({
         <View style={styles.frame(isTab)}>
             <HStack gap={2} style={styles.header}>
                 <HStack isFlexible gap={3}>
-                    {leading}
+                    {leading === undefined && !isTab ? <BackButton /> : leading}
                     {compactTitle === undefined ? (
                         <Text color="muted" numberOfLines={1}>
                             {greeting}

@@ -72,10 +72,11 @@ function SubscoreComparison({ name, techniqueId, attempt, reference }: SubscoreC
     const { t } = useTranslation('common');
     const units = useUnits();
 
-    function describeValue({ [name]: value, measurements }: Attempt) {
+    function describeValue(comparedAttempt: Attempt) {
+        const value = comparedAttempt[name];
         return value === null
             ? t('notAvailable')
-            : `${value} · ${describeSubscore(techniqueId, name, measurements, units)}`;
+            : `${value} · ${describeSubscore(techniqueId, name, comparedAttempt.measurements, units)}`;
     }
 
     return (
