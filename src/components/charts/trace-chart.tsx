@@ -22,7 +22,7 @@ const PLOT_PADDING_PT = 7;
 const TICK_COUNT = 3;
 const QUANTITIES = ['rotationDps', 'edgeDeg'] as const;
 
-export interface TraceSeries {
+interface TraceSeries {
     label: string;
     /** At least one. */
     samples: TraceSample[];

@@ -96,6 +96,16 @@ test('the banner of a dropped sensor clears when it is back', async () => {
     expect(screen.queryByText(/^Reconnecting/)).not.toBeOnTheScreen();
 });
 
+test('a drop is announced while the session is minimized', async () => {
+    await startPlannedSession([]);
+    await press('Minimize');
+
+    getLink().dropSensor('left');
+    await advanceTime(3000);
+
+    expect(screen.getByText('Reconnecting to the left sensor…')).toBeOnTheScreen();
+});
+
 test('after the check-sensors pause the session can continue with one sensor', async () => {
     await startPlannedSession([]);
     getLink().dropSensor('left');

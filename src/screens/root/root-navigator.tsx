@@ -10,6 +10,7 @@ import { useDailyMaintenance } from '@/hooks/use-daily-maintenance';
 import { useProfile } from '@/hooks/use-profile';
 import { useServiceEvents } from '@/hooks/use-service-events';
 
+import { SessionToasts } from './session-toasts';
 import { StartupErrorScreen } from './startup-error-screen';
 
 const APP_ROUTES = [
@@ -47,6 +48,7 @@ function AppStack({ isOnboarded }: { isOnboarded: boolean }) {
     return (
         <>
             <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+            <SessionToasts />
             <Stack
                 screenOptions={{
                     headerShown: false,

@@ -49,7 +49,7 @@ afterEach(async () => {
 
 export const getLink = () => devPlatform.link;
 export const getDatabaseName = () => devPlatform.platform.databaseName;
-export const getDatabase = () => openDatabase(getDatabaseName());
+const getDatabase = () => openDatabase(getDatabaseName());
 
 /** Advances in steps, so that renders and the timers that they set interleave as on a phone. */
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
@@ -111,7 +111,7 @@ export async function typeText(label, text) {
     await advanceTime();
 }
 
-export async function startSession() {
+async function startSession() {
     await press('Start session');
     await advanceTime(3000);
 }
