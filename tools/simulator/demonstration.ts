@@ -1,5 +1,6 @@
 import type { TechniqueId } from '@/catalog/terms';
 
+import { JUMP_CHOREOGRAPHIES } from './jumps/jump-choreographies';
 import type { SkaterPose } from './model/pose';
 import { streamPoses } from './model/stream-poses';
 import { createFlyingStart, createGlide } from './practice/transitions';
@@ -23,14 +24,18 @@ const DEMONSTRATOR: Skater = {
     unsteadiness: 0,
 };
 
+/** A jump needs more height and a fuller stretch of the free leg to be easy to read. */
+const JUMP_DEMONSTRATOR: Skater = { ...DEMONSTRATOR, level: 'advanced', skill: 0.8 };
+
 /** The textbook form of a technique, counter-clockwise, starting from a two-foot glide. */
 export function simulateDemonstration(techniqueId: TechniqueId): SkaterPose[] {
+    const skater = techniqueId in JUMP_CHOREOGRAPHIES ? JUMP_DEMONSTRATOR : DEMONSTRATOR;
     const movement = getChoreography(techniqueId).build({
-        skater: DEMONSTRATOR,
-        vary: createTextbookVariation(DEMONSTRATOR),
+        skater,
+        vary: createTextbookVariation(skater),
         faultId: null,
         repetitionCount: REPETITION_COUNT,
     });
     const phases = [createFlyingStart(movement), createGlide(LEAD_S), ...movement.phases];
-    return [...streamPoses(phases, DEMONSTRATOR, DEMONSTRATION_RATE_HZ)];
+    return [...streamPoses(phases, skater, DEMONSTRATION_RATE_HZ)];
 }

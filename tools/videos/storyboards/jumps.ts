@@ -17,6 +17,7 @@ import {
 import type { Cue, Storyboard } from './storyboard';
 
 const GLIDE_RATE = 0.9;
+const TURN_RATE = 0.68;
 /** A flight lasts a third of a second, too short to follow at full speed. */
 const AIR_RATE = 0.33;
 const LANDING_POSTER = { phase: 'landing_edge', progress: 0.1 };
@@ -26,8 +27,12 @@ function createFlightCues(caption: string, posture: Posture): Cue[] {
         { phase: 'flight', caption, posture },
         { phase: 'flight', progress: 0.85, posture: ARMS_ROUNDED },
         { phase: 'landing', caption: 'Land on the right back outside edge' },
-        { phase: 'check', posture: LANDING, playbackRate: GLIDE_RATE },
-        { phase: 'landing_edge', caption: 'Arms out, left leg back, and hold' },
+        { phase: 'check', posture: LANDING, playbackRate: TURN_RATE },
+        {
+            phase: 'landing_edge',
+            caption: 'Arms out, left leg back, and hold',
+            playbackRate: GLIDE_RATE,
+        },
     ];
 }
 
@@ -62,7 +67,7 @@ function createThreeTurnCues(entryCaption: string, exitCaption: string): Storybo
             progress: 0.5,
             posture: LEFT_ARM_LEADING,
             caption: exitCaption,
-            playbackRate: 0.7,
+            playbackRate: TURN_RATE,
         },
     ];
 }
@@ -92,13 +97,13 @@ export const BUNNY_HOP: Storyboard = {
             edge: 'LF',
             progress: 0.05,
             caption: 'Step onto the left foot and glide',
-            playbackRate: 0.7,
+            playbackRate: TURN_RATE,
         },
     ],
 };
 
 export const WALTZ_JUMP: Storyboard = {
-    camera: { bearingDeg: 120 },
+    camera: { bearingDeg: 105 },
     poster: { phase: 'flight', progress: 0.3 },
     cues: [
         {
@@ -113,7 +118,7 @@ export const WALTZ_JUMP: Storyboard = {
 };
 
 export const AXEL: Storyboard = {
-    camera: { bearingDeg: 120 },
+    camera: { bearingDeg: 105 },
     poster: { phase: 'flight', progress: 0.1 },
     cues: [
         {
@@ -135,7 +140,7 @@ export const AXEL: Storyboard = {
 };
 
 export const SALCHOW: Storyboard = {
-    camera: { bearingDeg: 120 },
+    camera: { bearingDeg: 105 },
     poster: { phase: 'takeoff', progress: 0.2 },
     cues: [
         ...OUTSIDE_THREE_TURN,
@@ -148,7 +153,7 @@ export const SALCHOW: Storyboard = {
 };
 
 export const TOE_LOOP: Storyboard = {
-    camera: { bearingDeg: 112 },
+    camera: { bearingDeg: 78 },
     poster: { phase: 'toe_pick', progress: 0.7 },
     cues: [
         ...createThreeTurnCues('Right forward inside three-turn', 'Right back outside edge'),
@@ -158,14 +163,14 @@ export const TOE_LOOP: Storyboard = {
 };
 
 export const LOOP: Storyboard = {
-    camera: { bearingDeg: 112 },
+    camera: { bearingDeg: 78 },
     poster: LANDING_POSTER,
     cues: [
         {
             phase: 'approach',
             posture: LOOKING_BACK_RIGHT,
             caption: 'Glide backward',
-            playbackRate: 0.7,
+            playbackRate: TURN_RATE,
         },
         { phase: 'takeoff_edge', caption: 'Right back outside edge, left foot in front' },
         { phase: 'knee_bend', posture: WOUND_RIGHT },
@@ -176,7 +181,7 @@ export const LOOP: Storyboard = {
 };
 
 export const FLIP: Storyboard = {
-    camera: { bearingDeg: 112 },
+    camera: { bearingDeg: 78 },
     poster: { phase: 'toe_pick' },
     cues: [
         ...OUTSIDE_THREE_TURN,
@@ -186,7 +191,7 @@ export const FLIP: Storyboard = {
 };
 
 export const LUTZ: Storyboard = {
-    camera: { bearingDeg: 112 },
+    camera: { bearingDeg: 78 },
     poster: { phase: 'toe_pick' },
     cues: [
         {

@@ -43,8 +43,8 @@ export const ARMS_ROUNDED = createPosture([56, -16, 56, 12], undefined, { bendDe
 /** The forearms cross in front of the chest, one above the other. */
 export const ARMS_IN = createPosture([52, -50, 112, -6], [58, -56, 100, -20], { gazeDeg: 8 });
 
-export const RUNNING_LEFT_FORWARD = createPosture([78, -38, 48, 50], [-55, -48, 20, -30]);
-export const RUNNING_RIGHT_FORWARD = createPosture([-55, -48, 20, -30], [78, -38, 48, 50]);
+export const RUNNING_LEFT_FORWARD = createPosture([78, -26, 56, 60], [-55, -48, 20, -30]);
+export const RUNNING_RIGHT_FORWARD = createPosture([-55, -48, 20, -30], [78, -26, 56, 60]);
 
 export const LANDING = createPosture([28, 2, 12, 0], [-2, -6, 10, 0], {
     twistDeg: -10,
