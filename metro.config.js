@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./config/metro');
 
-const config = getDefaultConfig(__dirname);
-
-// Migrations are .sql files, which Babel inlines as strings.
-config.resolver.sourceExts.push('sql');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

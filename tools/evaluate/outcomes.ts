@@ -15,7 +15,7 @@ export interface Outcome<Expected extends Label = Label> {
     element?: DetectedElement;
 }
 
-/** Pairs labels and elements one to one, the largest overlap first. */
+/** Pairs labels and elements one to one, the best overlapping pair first. */
 export function matchLabels<Expected extends Label>(
     labels: Expected[],
     elements: DetectedElement[],
@@ -24,11 +24,12 @@ export function matchLabels<Expected extends Label>(
         .flatMap((label) =>
             elements.map((element) => {
                 const overlapMs = getOverlapMs(label, getElementRange(element));
-                return { label, element, overlapMs };
+                const unionMs = label.endMs - label.startMs + element.durationMs - overlapMs;
+                return { label, element, overlapRatio: overlapMs / unionMs };
             }),
         )
-        .filter(({ overlapMs }) => overlapMs > 0)
-        .sort((a, b) => b.overlapMs - a.overlapMs);
+        .filter(({ overlapRatio }) => overlapRatio > 0)
+        .sort((a, b) => b.overlapRatio - a.overlapRatio);
     const elementsByLabel = new Map<Expected, DetectedElement>();
     const unmatched = new Set(elements);
     for (const { label, element } of pairs) {

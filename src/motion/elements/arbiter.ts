@@ -10,7 +10,7 @@ const LINK_MS = 1500;
 /** A glide this close to a turn or a stop is the edge that leads into or out of it. */
 const EDGE_LINK_MS = 600;
 /** A take-off or a spin shows in its detector this long after it starts. */
-const DETECTION_DELAY_MS = 400;
+const DETECTION_DELAY_MS = 300;
 /** An element stops waiting for a detector that stays undecided for this long after its end. */
 const MAX_WAIT_MS = 15_000;
 /** A set survives a stumble or a turn inside it, but not an element that covers this share. */

@@ -5,8 +5,11 @@ import { getMean } from '../signals/statistics';
 const LEVEL_PITCH_DEG = 3;
 const HANGING_PITCH_DEG = 10;
 /** Only a blade on the ice vibrates, but a looser strap alone can double a sensor's reading. */
-const EQUAL_VIBRATION_RATIO = 2.2;
-const FREE_VIBRATION_RATIO = 4;
+const EQUAL_VIBRATION_RATIO = 1.8;
+const FREE_VIBRATION_RATIO = 3.2;
+/** A free foot is also quiet in itself, whatever the other sensor reads. */
+const QUIET_VIBRATION_G = 0.01;
+const GLIDING_VIBRATION_G = 0.025;
 /** Sensor noise, added to both boots so that two quiet boots compare as equal. */
 const VIBRATION_FLOOR_G = 0.005;
 
@@ -15,7 +18,8 @@ interface BootContact {
     vibrationG: number;
 }
 
-function getRamp(value: number, start: number, end: number): number {
+/** 0 up to `start`, 1 from `end`, and linear between them. */
+export function getRamp(value: number, start: number, end: number): number {
     return value <= start ? 0 : value >= end ? 1 : (value - start) / (end - start);
 }
 
@@ -28,7 +32,9 @@ function getLiftEvidence(boot: BootContact, other: BootContact | undefined): num
     const pitchEvidence = getRamp(pitchDeg, LEVEL_PITCH_DEG, HANGING_PITCH_DEG);
     if (!other || pitchDeg < -LEVEL_PITCH_DEG) return pitchEvidence;
     const ratio = (other.vibrationG + VIBRATION_FLOOR_G) / (boot.vibrationG + VIBRATION_FLOOR_G);
-    return Math.max(pitchEvidence, getRamp(ratio, EQUAL_VIBRATION_RATIO, FREE_VIBRATION_RATIO));
+    const contrast = getRamp(ratio, EQUAL_VIBRATION_RATIO, FREE_VIBRATION_RATIO);
+    const quietness = 1 - getRamp(boot.vibrationG, QUIET_VIBRATION_G, GLIDING_VIBRATION_G);
+    return Math.max(pitchEvidence, contrast * quietness);
 }
 
 function getContact(boot: BootSignals, startMs: number, endMs: number): BootContact {

@@ -1,5 +1,6 @@
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
 import { SLOW_STEP_MS } from '../../signals/signal';
+import { getOscillation } from '../../signals/skating-measures';
 import { getChange, getMaxAbsolute, getMean } from '../../signals/statistics';
 import type { Candidate, Detector } from '../element-family';
 import { getLiftBalance } from '../free-foot';
@@ -9,13 +10,15 @@ import { describeRotation } from '../rotation';
 const BLOCK_MS = 5 * SLOW_STEP_MS;
 /** Below the widest curve of a beginner, even at the low point of an uneven one. */
 const MIN_RATE_DPS = 8;
-/** Above the tightest held edge; a faster boot is pushing, turning or spinning. */
+/** Above the tightest held edge, on average and at its peaks; a pivot circles faster. */
+const MAX_MEAN_RATE_DPS = 88;
 const MAX_RATE_DPS = 125;
 /** A larger change from one block to the next is a push or a step. */
 const MAX_RATE_CHANGE_DPS = 35;
 /** A block needs a hint of a free foot, and the whole hold needs more than a hint. */
 const MIN_BLOCK_LIFT_EVIDENCE = 0.15;
 const MIN_HOLD_LIFT_EVIDENCE = 0.4;
+const STEPPING_OSCILLATION_DPS = 35;
 /** The foot is off the ice for about this long at each end before its lift shows. */
 const UNSEEN_LIFT_MS = 200;
 const MIN_HOLD_MS = 2000;
@@ -68,18 +71,26 @@ function isStrokeGlide({ boot, startMs, endMs }: Hold): boolean {
     return Math.max(beforeDps, afterDps) > MIN_PUSH_RATE_DPS;
 }
 
+/** One sensor cannot see the other foot, only that its own boot takes no steps. */
+function isOnOneFoot(signals: MotionSignals, { boot, startMs, endMs }: Hold): boolean {
+    if (signals.boots.length === 2) {
+        return Math.abs(getLiftBalance(signals, startMs, endMs)) >= MIN_HOLD_LIFT_EVIDENCE;
+    }
+    return [boot.rollRateDps, boot.pitchRateDps].every(
+        (rate) => getOscillation(rate, startMs, endMs) < STEPPING_OSCILLATION_DPS,
+    );
+}
+
 function createCandidate(signals: MotionSignals, hold: Hold): Candidate | null {
-    const liftEvidence = Math.abs(getLiftBalance(signals, hold.startMs, hold.endMs));
-    if (signals.boots.length === 2 && liftEvidence < MIN_HOLD_LIFT_EVIDENCE) return null;
-    if (isStrokeGlide(hold)) return null;
-    const startMs = hold.startMs - UNSEEN_LIFT_MS;
-    const endMs = hold.endMs + UNSEEN_LIFT_MS;
+    if (!isOnOneFoot(signals, hold)) return null;
+    const meanRateDps = getMean(hold.boot.yawRateDps, hold.startMs, hold.endMs);
+    if (Math.abs(meanRateDps) > MAX_MEAN_RATE_DPS || isStrokeGlide(hold)) return null;
     return {
-        startMs,
-        endMs,
-        coreStartMs: startMs,
-        coreEndMs: endMs,
-        ...describeRotation(hold.rateDps),
+        startMs: hold.startMs - UNSEEN_LIFT_MS,
+        endMs: hold.endMs + UNSEEN_LIFT_MS,
+        coreStartMs: hold.startMs,
+        coreEndMs: hold.endMs,
+        ...describeRotation(meanRateDps),
     };
 }
 

@@ -6,7 +6,7 @@ import { findSkatingBoot } from '../free-foot';
 import { createGlideDetector } from './glide-detector';
 
 /** Stepping onto and off the edge is not part of its steadiness. */
-const TRANSITION_MS = 500;
+const TRANSITION_MS = 300;
 /** Averages out a wobble of 2 Hz and more, which the balance subscore covers. */
 const RATE_SMOOTHING_MS = 400;
 
@@ -49,7 +49,7 @@ function measure(signals: MotionSignals, span: ElementSpan): Quantities {
         wobbleDps: getOscillation(boot.rollRateDps, startMs, endMs),
         edgeAngleDeg: getMeanAbsolute(boot.rollDeg, startMs, endMs),
         yawVariationPct: getYawVariationPct(boot, startMs, endMs),
-        holdMs: span.coreEndMs - span.coreStartMs,
+        holdMs: span.endMs - span.startMs,
         speedMps: estimateSpeedMps(boot, startMs, endMs),
     };
 }

@@ -13,13 +13,13 @@ import {
 } from './turn-geometry';
 
 /** The mean of both boots passes this even in a mohawk, whose feet turn one after the other. */
-const TRIGGER_RATE_DPS = 110;
+const TRIGGER_RATE_DPS = 90;
 /** A peak is judged when no higher one has followed for this long. */
 const SETTLE_MS = 1200;
 /** Each boot turns within this time of the body's peak. */
-const FOOT_SEARCH_MS = 600;
+const FOOT_SEARCH_MS = 1000;
 /** Below the slowest turn of a beginner, above the swing of a slow stroke or crossover. */
-const MIN_PEAK_RATE_DPS = 150;
+const MIN_PEAK_RATE_DPS = 125;
 /** Rotation that goes on at this share of the peak is a pivot or a spin, not a turn. */
 const MAX_EDGE_RATE_SHARE = 0.6;
 /** Half a revolution less the error; a hockey stop or a slalom curve turns about 90°. */
@@ -34,7 +34,7 @@ const MIN_VISIBLE_ENTRY_MS = 400;
 const MIN_STEP_OPENING_DEG = 55;
 const MIN_STEP_FOOT_CHANGE_RATIO = 0.5;
 /** Even a mohawk on very shallow edges reverses its lean by this much. */
-const MIN_MOHAWK_LEAN_REVERSAL_DEG = 1;
+const MIN_MOHAWK_LEAN_REVERSAL_DEG = 1.6;
 const ENTRY_MS = 600;
 const EXIT_MS = 1200;
 
@@ -104,5 +104,5 @@ export function createTurnDetector(
         }
     }
 
-    return { update, finish, getPendingStartMs: () => peakMs && peakMs - FOOT_SEARCH_MS };
+    return { update, finish, getPendingStartMs: () => peakMs && peakMs - ENTRY_MS };
 }
