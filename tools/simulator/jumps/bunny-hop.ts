@@ -25,8 +25,12 @@ function buildTakeoff({ vary, faultId }: ChoreographyContext, extension: number)
             durationS: vary.between(0.28, 0.4),
             edges: ['LF'],
             hipHeightM: [bentHipHeightM, 0.99],
-            left: { forwardM: -0.08, pitchDeg: [0, 0, vary.byLevel([8, 20], [15, 28])] },
-            right: chainLeg(getFreeLeg('passing', 1), getFreeLeg('knee', 0.75 * extension)),
+            left: {
+                tracking: 0,
+                forwardM: -0.12,
+                pitchDeg: [0, 0, vary.byLevel([8, 20], [15, 28])],
+            },
+            right: chainLeg(getFreeLeg('passing', 1), getFreeLeg('march', extension)),
         },
     ];
 }
@@ -35,10 +39,10 @@ function buildTakeoff({ vary, faultId }: ChoreographyContext, extension: number)
 function buildHop({ vary, faultId }: ChoreographyContext, extension: number): Phase[] {
     const flightS = vary.byLevel([0.11, 0.2], [0.25, 0.35]);
     const pickPitchDeg = vary.between(20, 38);
-    const pick = { ...SKATING_FOOT, forwardM: 0.12, outM: 0.06, pitchDeg: pickPitchDeg };
+    const pick = { ...SKATING_FOOT, forwardM: 0.16, outM: 0.09, pitchDeg: pickPitchDeg };
     const raised = {
-        ...getFreeLeg('trailing', 0.4 * extension),
-        outM: 0.06,
+        ...getFreeLeg('trailing', 0.75 * extension),
+        outM: 0.08,
         turnoutDeg: 0,
         edgeDeg: 0,
     };
@@ -53,14 +57,17 @@ function buildHop({ vary, faultId }: ChoreographyContext, extension: number): Ph
             edges: [],
             hipHeightM: 0.97,
             left: { ...raised, pitchDeg: vary.byLevel([15, 30], [25, 40]) },
-            right: { ...pick, tracking: 0 },
+            right: { ...chainLeg(getFreeLeg('march', 0.85 * extension), pick), tracking: 0 },
         },
         {
             name: 'toe_pick',
             durationS: vary.between(0.12, 0.28),
             edges: [],
             hipHeightM: 0.88,
-            left: chainLeg({ ...raised, forwardM: 0 }, { ...SKATING_FOOT, forwardM: 0.06 }),
+            left: chainLeg(
+                { ...raised, forwardM: -0.05, liftM: 0.6 * raised.liftM },
+                { ...SKATING_FOOT, forwardM: 0.06 },
+            ),
             right: { forwardM: -0.25, pitchDeg: pickPitchDeg + 10, anchor: [0.8, 0.8, 0.8, 0.4] },
         },
     ];
@@ -79,7 +86,7 @@ function buildExit({ faultId }: ChoreographyContext, extension: number): Phase[]
             durationS: isTwoFooted ? 0.2 : 0.35,
             edges,
             hipHeightM: 0.85,
-            left: SKATING_FOOT,
+            left: { ...SKATING_FOOT, tracking: 1 },
             right: { ...rightLeg, anchor: [0, 0, 0, 0], tracking: 1 },
         },
         { name: 'glide', durationS: 0.8, edges, hipHeightM: 0.9 },

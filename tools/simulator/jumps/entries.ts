@@ -79,8 +79,14 @@ function buildStep(edge: EdgeCode, style: EntryStyle): Phase {
         name: 'step',
         durationS: 0.36,
         edges: [edge],
-        [foot]: chainLeg(getFreeLeg('passing', 0.5), beside, SKATING_FOOT),
-        [getOtherFoot(foot)]: chainLeg(beside, beside, getFreeLeg('passing', style.extension)),
+        [foot]: {
+            ...chainLeg(getFreeLeg('passing', 0.5), beside, SKATING_FOOT),
+            tracking: [0, 0, 1],
+        },
+        [getOtherFoot(foot)]: {
+            ...chainLeg(beside, beside, getFreeLeg('passing', style.extension)),
+            tracking: [0, 0, 0],
+        },
     };
 }
 
@@ -95,11 +101,14 @@ export const FORWARD_PUSH: Entry = {
             edges: ['LF', 'RFI'],
             hipHeightM: [0.84, 0.88],
             left: SKATING_FOOT,
-            right: chainLeg(
-                { ...SKATING_FOOT, forwardM: -0.08, outM: 0.16, turnoutDeg: 25, edgeDeg: 10 },
-                { ...SKATING_FOOT, forwardM: -0.25, outM: 0.26, turnoutDeg: 35, edgeDeg: 20 },
-                getFreeLeg('trailing', style.extension),
-            ),
+            right: {
+                tracking: [0, 0, 0],
+                ...chainLeg(
+                    { ...SKATING_FOOT, forwardM: -0.08, outM: 0.16, turnoutDeg: 25, edgeDeg: 10 },
+                    { ...SKATING_FOOT, forwardM: -0.25, outM: 0.26, turnoutDeg: 35, edgeDeg: 20 },
+                    getFreeLeg('trailing', style.extension),
+                ),
+            },
         },
     ],
 };

@@ -2,6 +2,7 @@ import type { ChoreographyContext } from '../choreography';
 import { type FaultId, SHALLOW_EDGE_SCALE } from '../faults';
 import { getCurveDps } from '../model/physics';
 import type { Range } from '../random';
+import type { Variation } from '../skater';
 
 type LevelRanges = readonly [beginner: Range, advanced: Range];
 
@@ -51,6 +52,10 @@ export const JUMP_FAULT_IDS: readonly FaultId[] = [
 export const LOW_JUMP_SCALE = 0.7;
 export const RUSHED_ENTRY_SCALE = 0.4;
 
+/** Fastest rotation in the air. A waltz jump is slower than a single. */
+const MAX_SINGLE_DPS = 800;
+const MAX_MULTIPLE_DPS = 1750;
+
 /** Air time by nominal revolutions. More revolutions come mostly from faster rotation. */
 const FLIGHT_RANGES_S: Record<number, LevelRanges> = {
     0.5: [
@@ -99,14 +104,35 @@ function drawRevolutionCount(
     return count;
 }
 
+function drawRotations(
+    vary: Variation,
+    ranges: JumpRanges,
+    revolutionCount: number,
+    flightS: number,
+) {
+    const isMultiple = revolutionCount > 1;
+    const preRotationDeg = vary.between(...ranges.preRotationDeg[isMultiple ? 1 : 0]);
+    const postRotationDeg = isMultiple ? vary.between(25, 70) : vary.between(8, 30);
+    const remainingDeg = 360 * revolutionCount - preRotationDeg - postRotationDeg;
+    // A skater who cannot turn that fast does more of the rotation on the ice.
+    const maxRateDps = isMultiple ? MAX_MULTIPLE_DPS : MAX_SINGLE_DPS * Math.sqrt(revolutionCount);
+    const shortfallDeg = Math.max(0, remainingDeg - maxRateDps * flightS);
+    return {
+        preRotationDeg: preRotationDeg + shortfallDeg / 2,
+        flightRotationDeg: remainingDeg - shortfallDeg,
+        postRotationDeg: postRotationDeg + shortfallDeg / 2,
+    };
+}
+
 export function drawJumpStyle(context: ChoreographyContext, ranges: JumpRanges): JumpStyle {
     const { vary, faultId } = context;
     const revolutionCount = drawRevolutionCount(context, ranges);
     const isMultiple = revolutionCount > 1;
     const speedMps = vary.byLevel([1.5, 2.5], [3, 5]);
     const edgeDeg = vary.byLevel(...ranges.edgeDeg);
-    const preRotationDeg = vary.between(...ranges.preRotationDeg[isMultiple ? 1 : 0]);
-    const postRotationDeg = isMultiple ? vary.between(25, 70) : vary.between(8, 30);
+    const flightS =
+        vary.byLevel(...FLIGHT_RANGES_S[revolutionCount]) *
+        (faultId === 'low_jump' ? LOW_JUMP_SCALE : 1);
     return {
         faultId,
         revolutionCount,
@@ -118,14 +144,10 @@ export function drawJumpStyle(context: ChoreographyContext, ranges: JumpRanges):
         entryHoldS:
             vary.between(...ranges.entryHoldS) *
             (faultId === 'rushed_entry' ? RUSHED_ENTRY_SCALE : 1),
-        flightS:
-            vary.byLevel(...FLIGHT_RANGES_S[revolutionCount]) *
-            (faultId === 'low_jump' ? LOW_JUMP_SCALE : 1),
-        preRotationDeg,
-        flightRotationDeg: 360 * revolutionCount - preRotationDeg - postRotationDeg,
-        postRotationDeg,
+        flightS,
+        ...drawRotations(vary, ranges, revolutionCount, flightS),
         extension: vary.byLevel([0.3, 0.8], [0.7, 1.15]),
-        tightness: isMultiple ? vary.between(0.7, 1) : vary.between(0, 0.6),
+        tightness: isMultiple ? vary.between(0.7, 1) : vary.between(0, 0.4),
         bentHipHeightM: vary.byLevel([0.8, 0.88], [0.72, 0.82]),
         toePointDeg: vary.byLevel([8, 25], [18, 40]),
     };

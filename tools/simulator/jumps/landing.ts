@@ -19,10 +19,13 @@ function buildTouchDown(style: JumpStyle, vary: Variation): Phase {
         turnDeg: [0.65, 0.27, 0.08].map((share) => share * style.postRotationDeg),
         curveDps: getCurveDps(vary.byLevel([4, 10], [10, 20]), 0.75 * style.speedMps),
         leanGain: 0.6,
-        hipHeightM: style.bentHipHeightM + 0.04,
+        hipHeightM: style.bentHipHeightM + 0.08,
         left: isTwoFooted
             ? BESIDE
-            : { ...getFreeLeg('front', 0.6 * style.extension), pitchDeg: -5 },
+            : {
+                  ...getFreeLeg('front', (1.15 - 0.6 * style.tightness) * style.extension),
+                  pitchDeg: -5,
+              },
         right: { ...SKATING_FOOT, pitchDeg: [2, 0] },
     };
 }
@@ -33,7 +36,12 @@ function buildCheck(style: JumpStyle, swingS: number, holdS: number): Phase[] {
     const isTwoFooted = style.faultId === 'two_foot_landing';
     const edges: Phase['edges'] = isTwoFooted ? ['LBI', 'RBO'] : ['RBO'];
     const swing = chainLeg(
-        { ...getFreeLeg('side', extension), forwardM: 0.3 * extension, pitchDeg: -25 * extension },
+        {
+            ...getFreeLeg('side', extension),
+            forwardM: 0.42 * extension,
+            outM: 0.14 + 0.46 * extension,
+            pitchDeg: -25 * extension,
+        },
         getFreeLeg('diagonal', extension),
         getFreeLeg('check', extension),
     );
@@ -43,7 +51,7 @@ function buildCheck(style: JumpStyle, swingS: number, holdS: number): Phase[] {
             durationS: swingS,
             edges,
             leanGain: 1,
-            hipHeightM: [style.bentHipHeightM, style.bentHipHeightM + 0.02],
+            hipHeightM: [style.bentHipHeightM + 0.02, style.bentHipHeightM + 0.03],
             left: isTwoFooted ? { tracking: 1 } : swing,
             right: { tracking: [1, 1, 1] },
         },

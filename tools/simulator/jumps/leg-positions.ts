@@ -15,8 +15,8 @@ const FULL_POSITIONS = {
     side: { forwardM: 0.08, outM: 0.52, liftM: 0.1, turnoutDeg: 15, pitchDeg: -6, edgeDeg: 30 },
     passing: { forwardM: -0.05, outM: 0.2, liftM: 0.05, turnoutDeg: 12, pitchDeg: 8, edgeDeg: 10 },
     front: { forwardM: 0.42, outM: 0.12, liftM: 0.12, turnoutDeg: 15, pitchDeg: -14, edgeDeg: 0 },
-    kick: { forwardM: 0.48, outM: 0.16, liftM: 0.32, turnoutDeg: 10, pitchDeg: -12, edgeDeg: 10 },
     knee: { forwardM: 0.14, outM: 0.14, liftM: 0.26, turnoutDeg: 5, pitchDeg: 14, edgeDeg: 5 },
+    march: { forwardM: 0.3, outM: 0.1, liftM: 0.3, turnoutDeg: 0, pitchDeg: 18, edgeDeg: 0 },
     check: { forwardM: -0.6, outM: 0.3, liftM: 0.26, turnoutDeg: 55, pitchDeg: 30, edgeDeg: 45 },
 } satisfies Record<string, FootPosition>;
 

@@ -5,6 +5,7 @@ import { type EdgeCode, type Phase, sampleKeyframes } from '../model/phase';
 import { clamp } from '../model/physics';
 import type { Variation } from '../skater';
 import { SKATING_FOOT, type FootPosition } from '../techniques/foot-positions';
+import { getStrideLeg } from './flight';
 import type { JumpStyle } from './jump-style';
 import { chainLeg, type FreeLegName, getFreeLeg, interpolateLeg } from './leg-positions';
 
@@ -12,6 +13,8 @@ export type Takeoff = (style: JumpStyle, vary: Variation) => Phase[];
 
 const STRETCHED_HIP_HEIGHT_M = 0.99;
 const PIVOT_PART_COUNT = 6;
+const MAX_VAULT_M = 0.6;
+const MAX_EXTENSION = 1.15;
 const MAX_CROSSED_LIFT_M = 0.08;
 /** A blade that is drawn round without the skater's weight carves and skids. */
 const CARVING_BITE = 0.6;
@@ -91,7 +94,10 @@ function buildHook(style: JumpStyle, vary: Variation) {
 /** Waltz jump and axel: from LFO, as the right leg swings through from behind. */
 export const buildForwardTakeoff: Takeoff = (style, vary) => {
     const { extension } = style;
-    const swingEnd = getFreeLeg(style.revolutionCount > 1 ? 'knee' : 'kick', extension);
+    const swingEnd =
+        style.revolutionCount > 1
+            ? getFreeLeg('knee', extension)
+            : getStrideLeg(0.5, style.preRotationDeg, style);
     return [
         ...buildTakeoffEdge(style, {
             edge: 'LFO',
@@ -111,9 +117,13 @@ export const buildForwardTakeoff: Takeoff = (style, vary) => {
 /** From LBI, as the right leg swings round: in a wide arc, or from behind and close by. */
 export const buildSalchowTakeoff: Takeoff = (style, vary) => {
     const getLeg = (name: FreeLegName) => getFreeLeg(name, style.extension);
-    const narrowness = vary.choose([0, 0, 1]);
-    const hangingToeDeg = narrowness * vary.between(5, 30);
-    const midSwing = interpolateLeg(getLeg('side'), getLeg('diagonal'), narrowness);
+    const narrowness = vary.choose([0, 1]);
+    const hangingToeDeg = narrowness * vary.between(5, 25);
+    const midSwing = interpolateLeg(
+        getLeg('side'),
+        { ...getLeg('trailing'), forwardM: -0.15, outM: 0.28 },
+        narrowness,
+    );
     return [
         ...buildTakeoffEdge(style, {
             edge: 'LBI',
@@ -128,7 +138,7 @@ export const buildSalchowTakeoff: Takeoff = (style, vary) => {
             right: chainLeg(
                 { ...midSwing, pitchDeg: midSwing.pitchDeg + hangingToeDeg },
                 { ...getFreeLeg('front', 0.7 * style.extension), pitchDeg: hangingToeDeg - 10 },
-                getLeg('knee'),
+                interpolateLeg(getLeg('knee'), getFreeLeg('knee', 0.3), narrowness),
             ),
         },
     ];
@@ -160,7 +170,8 @@ export const buildLoopTakeoff: Takeoff = (style, vary) => {
                     { ...crossed, liftM: liftM + 0.02 },
                     {
                         ...crossed,
-                        forwardM: 0.12,
+                        forwardM: 0.16,
+                        outM: 0.06,
                         liftM: 0.14 * style.extension + 0.04,
                         pitchDeg: 5,
                     },
@@ -177,24 +188,31 @@ export const buildLoopTakeoff: Takeoff = (style, vary) => {
 function buildPickTakeoff(edge: EdgeCode, curveDps: number, style: JumpStyle, vary: Variation) {
     const glidingFoot: Foot = edge.startsWith('L') ? 'left' : 'right';
     const pickingFoot = getOtherFoot(glidingFoot);
-    const reach = getFreeLeg('behind', style.extension * vary.between(0.8, 1.2));
+    const reach = getFreeLeg(
+        'behind',
+        Math.min(MAX_EXTENSION, style.extension * vary.between(0.8, 1.2)),
+    );
     const pivotS = vary.between(0.16, 0.26);
+    // A pick that cannot stay within reach of a fast skater drags through the ice.
+    const grip = Math.min(1, MAX_VAULT_M / (style.speedMps * pivotS));
     const pick = {
         ...SKATING_FOOT,
-        forwardM: Math.max(reach.forwardM, -0.8 * style.speedMps * pivotS),
-        outM: 0.08,
-        turnoutDeg: pickingFoot === 'left' ? vary.between(5, 45) : vary.between(-25, 15),
+        forwardM: Math.max(reach.forwardM, -0.8 * grip * style.speedMps * pivotS),
+        outM: 0.13,
+        turnoutDeg: pickingFoot === 'left' ? vary.between(5, 45) : vary.between(-5, 20),
         pitchDeg: clamp(reach.pitchDeg, 28, 55),
     };
     const leaving = {
         ...SKATING_FOOT,
-        outM: 0.03,
+        outM: 0.06,
         pitchDeg: vary.between(0.1, 0.8) * pick.pitchDeg,
     };
-    const drawn = { ...SKATING_FOOT, forwardM: 0.02 };
+    // The body turns its left side to the pick, so a left boot passes outside it.
+    const drawn = { ...SKATING_FOOT, forwardM: 0.04, outM: glidingFoot === 'left' ? 0.26 : 0.05 };
     const lifted = {
         ...drawn,
-        forwardM: 0.12,
+        forwardM: 0.14,
+        outM: 0.06 + drawn.outM / 2,
         liftM: 0.03 + 0.07 * style.extension,
         pitchDeg: -18,
     };
@@ -213,17 +231,18 @@ function buildPickTakeoff(edge: EdgeCode, curveDps: number, style: JumpStyle, va
             durationS: vary.between(0.12, 0.18),
             edges: [edge],
             curveDps: 1.5 * style.curveDps,
+            [glidingFoot]: { outM: 0.6 * drawn.outM },
             [pickingFoot]: { ...pick, tracking: 0, anchor: [0, 0, 0, 0.5] },
         },
         {
             ...buildPivot(style, vary, pivotS),
             edges: [edge],
             [glidingFoot]: {
-                ...chainLeg(SKATING_FOOT, drawn, lifted),
+                ...chainLeg({ ...drawn, forwardM: 0 }, drawn, lifted),
                 tracking: [0, 0, 0],
                 bite: [CARVING_BITE, CARVING_BITE, CARVING_BITE],
             },
-            [pickingFoot]: { ...leaving, anchor: [1, 1, 1, 1, 0.5] },
+            [pickingFoot]: { ...leaving, anchor: [grip, grip, grip, grip, grip / 2] },
         },
     ] satisfies Phase[];
 }

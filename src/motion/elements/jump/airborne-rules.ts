@@ -42,6 +42,9 @@ const ONE_BOOT_HOP: Minimums = {
     impactMps: 0.9,
 };
 
+/** Share of the take-off speed, g t / 2, that both boots must reach. */
+const MIN_RISE_SHARE = 0.35;
+
 const MAX_WALTZ_FLIGHT_MS = 560;
 const MAX_SWING_ROTATION_DEG = 290;
 
@@ -61,6 +64,7 @@ function meetsMinimums(flight: Flight, minimums: Minimums): boolean {
     return (
         flight.rotationDeg >= minimums.rotationDeg &&
         flight.riseMps >= minimums.riseMps &&
+        flight.riseMps >= (MIN_RISE_SHARE * GRAVITY_MPS2 * flightS) / 2 &&
         flight.fallMps >= minimums.fallMps &&
         flight.fallMps >= minimums.fallG * GRAVITY_MPS2 * flightS &&
         flight.impactMps >= minimums.impactMps

@@ -3,15 +3,18 @@
  * the two boots, so that a beginner's single and a triple give about the same values.
  */
 import type { MotionSignals } from '../../signals/motion-signals';
-import { getChange } from '../../signals/statistics';
+import { getChange, readValues } from '../../signals/statistics';
 import type { ElementSpan, Quantities } from '../element-family';
+import { getRamp } from '../free-foot';
 import { type LegActions, measureLegActions } from './leg-actions';
-import { levelBoot } from './level-boot';
+import { levelBoot, type LevelledBoot } from './level-boot';
 import { getBootTravel, getTakeoffTravel } from './takeoff-travel';
 
 export const JUMP_FEATURE_SPREADS: Quantities = {
     /** None in a bunny hop, half a turn in a waltz jump, and a turn or more in the others. */
-    rotationDeg: 35,
+    rotationDeg: 27,
+    /** With the rotation, all that describes a hop. */
+    legSplit: 0.15,
     /** Net rotation of the entry, and its fastest part: a flip has a turn, a lutz has none. */
     entryYawDeg: 26,
     entryTurnDeg: 20,
@@ -27,7 +30,7 @@ export const JUMP_FEATURE_SPREADS: Quantities = {
     /** The sides are positive where the right leg does more than the left one. */
     reachSide: 0.25,
     descentSide: 0.3,
-    strikeSide: 0.28,
+    pickSide: 0.18,
     riseSide: 0.65,
     /** With one sensor there is nothing to compare, so these describe the one leg. */
     reach: 0.22,
@@ -41,6 +44,10 @@ const ENTRY_START_MS = 1900;
 const ENTRY_END_MS = 400;
 const ENTRY_TURN_MS = 600;
 const ENTRY_TURN_STEP_MS = 100;
+/** The free leg swings for this long before and after a hop. */
+const SWING_MS = 400;
+/** Under half of a waltz jump's rotation. */
+const MAX_HOP_ROTATION_DEG = 80;
 /** Signals this long after the landing help to find the vertical. */
 const LEAD_OUT_MS = 600;
 
@@ -53,10 +60,12 @@ const MAX_ENTRY_TURN_DEG = 110;
 const DECISIVE_PITCH_DEG = 30;
 const DECISIVE_CLIMB_MPS = 1.5;
 const DECISIVE_STRIKE_G = 4;
+/** Below each range a leg may be swinging; above it, it picks or drives into an axel. */
+const PICK_STRIKE_RANGE_G = [1.2, 2.8] as const;
+const PICK_REACH_RANGE_DEG = [32, 55] as const;
 /** Two boots that both move less than this are alike. */
 const NOISE_PITCH_DEG = 12;
 const NOISE_CLIMB_MPS = 0.5;
-const NOISE_STRIKE_G = 1;
 
 function describeRotation(
     getYawDeg: (startMs: number, endMs: number) => number,
@@ -78,6 +87,14 @@ function describeRotation(
     };
 }
 
+/** From 0 to 1. Either sign is enough: a beginner reaches little, and a sensor may filter shocks. */
+function getPickEvidence(leg: LegActions, other: LegActions): number {
+    return Math.max(
+        getRamp(leg.strikeG - other.strikeG, ...PICK_STRIKE_RANGE_G),
+        getRamp(leg.reachDeg - other.reachDeg, ...PICK_REACH_RANGE_DEG),
+    );
+}
+
 function compareLegs(left: LegActions, right: LegActions): Quantities {
     const compare = (name: keyof LegActions, noise: number) =>
         (right[name] - left[name]) / (Math.abs(right[name]) + Math.abs(left[name]) + noise);
@@ -88,9 +105,18 @@ function compareLegs(left: LegActions, right: LegActions): Quantities {
         rightToeRoll: Math.tanh(right.toeRollDeg / DECISIVE_PITCH_DEG),
         reachSide: compare('reachDeg', NOISE_PITCH_DEG),
         descentSide: compare('descentMps', NOISE_CLIMB_MPS),
-        strikeSide: compare('strikeG', NOISE_STRIKE_G),
+        pickSide: getPickEvidence(right, left) - getPickEvidence(left, right),
         riseSide: compare('riseMps', NOISE_CLIMB_MPS),
     };
+}
+
+/** How differently the boots pitch during a hop: near 0 on two feet, near 1 in a bunny hop. */
+function getLegSplit([left, right]: LevelledBoot[], span: ElementSpan): number {
+    const [leftDeg, rightDeg] = [left, right].map(({ pitchDeg }) =>
+        readValues(pitchDeg, span.coreStartMs - SWING_MS, span.coreEndMs + SWING_MS),
+    );
+    const gapsDeg = rightDeg.map((pitchDeg, index) => pitchDeg - leftDeg[index]);
+    return Math.tanh((Math.max(...gapsDeg) - Math.min(...gapsDeg)) / DECISIVE_PITCH_DEG);
 }
 
 function describeLeg(leg: LegActions): Quantities {
@@ -114,8 +140,12 @@ export function computeJumpFeatures(signals: MotionSignals, span: ElementSpan): 
     const getYawDeg = (startMs: number, endMs: number) =>
         levelled.reduce((sum, boot) => sum + getChange(boot.headingDeg, startMs, endMs), 0) /
         levelled.length;
+    const rotation = describeRotation(getYawDeg, span);
+    if (levelled.length === 2 && rotation.rotationDeg < MAX_HOP_ROTATION_DEG) {
+        return { rotationDeg: rotation.rotationDeg, legSplit: getLegSplit(levelled, span) };
+    }
     return {
-        ...describeRotation(getYawDeg, span),
+        ...rotation,
         travel: getTakeoffTravel(signals, takeoffMs),
         rightTravel: getBootTravel(signals.right, takeoffMs),
         ...(legs.length === 2 ? compareLegs(legs[0], legs[1]) : describeLeg(legs[0])),

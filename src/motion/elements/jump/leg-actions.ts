@@ -52,9 +52,9 @@ function getDescentMps({ climbMps }: LevelledBoot, takeoffMs: number): number {
 }
 
 /** The largest second difference of the acceleration, in which a smooth swing does not show. */
-function getStrikeG(boot: BootSignals, takeoffMs: number): number {
+function getStrikeG(boot: BootSignals, startMs: number, endMs: number): number {
     const axes = [boot.accelXG, boot.accelYG, boot.accelZG].map((signal) =>
-        readValues(signal, takeoffMs - 280, takeoffMs - 60),
+        readValues(signal, startMs, endMs),
     );
     let strikeG = 0;
     for (let index = 1; index < axes[0].length - 1; index++) {
@@ -79,7 +79,7 @@ export function measureLegActions(
     return {
         reachDeg: Math.max(getSwungReachDeg(levelled, takeoffMs), getHeldReachDeg(boot, takeoffMs)),
         descentMps: getDescentMps(levelled, takeoffMs),
-        strikeG: getStrikeG(boot, takeoffMs),
+        strikeG: getStrikeG(boot, takeoffMs - 340, takeoffMs - 60),
         riseMps: getRiseMps(levelled, takeoffMs),
         toeRollDeg: getChange(levelled.pitchDeg, takeoffMs - 250, takeoffMs),
     };

@@ -2,7 +2,7 @@
 import type { Direction } from '@/catalog/terms';
 
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
-import { FAST_STEP_MS, type TimeRange } from '../../signals/signal';
+import type { TimeRange } from '../../signals/signal';
 import {
     averageBoots,
     getChange,
@@ -10,9 +10,9 @@ import {
     getMax,
     getMeanAbsolute,
     getMin,
-    getValueAt,
 } from '../../signals/statistics';
-import { getYawRateDps, levelBoot, type LevelledBoot } from './level-boot';
+import { findLandingMs, findLaunchMs, findTakeoffMs } from './contact-times';
+import { levelBoot, type LevelledBoot } from './level-boot';
 
 /** A shorter hop cannot be told from a step; the longest jumps on record last under 0.8 s. */
 const MIN_FLIGHT_MS = 90;
@@ -26,13 +26,6 @@ const MAX_BURST_MS = 1400;
 const LEAD_IN_MS = 400;
 /** Half of a waltz jump's rotation. A burst with less is a hop. */
 const MIN_ROTATION_DEG = 70;
-/** A boot is fastest this long after its take-off and before its landing. */
-const CONTACT_MS = 30;
-/** The rotation rates that count as much as 1 m/s of vertical velocity in the two scores. */
-const TAKEOFF_DPS_PER_MPS = 450;
-const LANDING_DPS_PER_MPS = 1000;
-/** With a sensor on the free boot only, which falls on after the landing, the rotation decides. */
-const FREE_BOOT_DPS_PER_MPS = 150;
 
 export interface Flight {
     takeoffMs: number;
@@ -53,33 +46,6 @@ export interface Flight {
     noiseMps: number;
     /** The same once both blades can be down again after the landing. */
     exitNoiseMps: number;
-}
-
-function findBestTimeMs(startMs: number, endMs: number, getScore: (timeMs: number) => number) {
-    let bestMs = startMs;
-    let bestScore = -Infinity;
-    for (let timeMs = startMs; timeMs <= endMs; timeMs += FAST_STEP_MS) {
-        const score = getScore(timeMs);
-        if (score > bestScore) [bestMs, bestScore] = [timeMs, score];
-    }
-    return bestMs;
-}
-
-/** At the take-off a boot rises fastest, and its rotation reaches the rate of the flight. */
-function scoreTakeoff(boot: LevelledBoot, timeMs: number): number {
-    const gainedRateDps =
-        getYawRateDps(boot, timeMs - 20, timeMs + 140) -
-        getYawRateDps(boot, timeMs - 250, timeMs - 100) / 2;
-    return getValueAt(boot.climbMps, timeMs + CONTACT_MS) + gainedRateDps / TAKEOFF_DPS_PER_MPS;
-}
-
-/** At the landing a boot falls fastest, and then the ice stops its fall and its rotation. */
-function scoreLanding(boot: LevelledBoot, timeMs: number, dpsPerMps: number): number {
-    const lostRateDps =
-        getYawRateDps(boot, timeMs - 120, timeMs) - getYawRateDps(boot, timeMs + 20, timeMs + 160);
-    const lostFallMps =
-        getValueAt(boot.climbMps, timeMs + 50) / 2 - getValueAt(boot.climbMps, timeMs - CONTACT_MS);
-    return lostFallMps + lostRateDps / dpsPerMps;
 }
 
 /** The boot that glides into a take-off moves less vertically than the free one. */
@@ -128,29 +94,19 @@ export function locateFlight(signals: MotionSignals, burst: TimeRange): Flight {
     const direction = findDirection(signals, earliestMs + 100, burst.endMs + 100);
     const view = direction === 'clockwise' ? signals.mirrored : signals;
     const boots = view.boots.map((boot) => levelBoot(boot, earliestMs - LEAD_IN_MS, view.endMs));
-    const findTakeoffMs = (risingBoots: LevelledBoot[]) =>
-        findBestTimeMs(earliestMs, burst.endMs, (timeMs) =>
-            risingBoots.reduce((sum, boot) => sum + scoreTakeoff(boot, timeMs), 0),
-        );
+    const launchMs = findLaunchMs(boots, { startMs: earliestMs, endMs: burst.endMs });
 
     // A rotating jump lands on the right foot of `view`. A hop lands on the foot that was free,
     // whose swing is larger than the hop, so the other foot alone times its take-off.
-    const roughMs = findTakeoffMs(boots);
-    const hopsFromRight = direction === null && findGlidingBoot(view, roughMs) === view.right;
+    const hopsFromRight = direction === null && findGlidingBoot(view, launchMs) === view.right;
     const [leavingBoot, landingBoot = leavingBoot] = hopsFromRight ? [...boots].reverse() : boots;
-    const takeoffMs = direction ? roughMs : findTakeoffMs([leavingBoot]);
+    const takeoffMs = findTakeoffMs(direction ? boots : [leavingBoot], launchMs);
+    const landingRange = {
+        startMs: takeoffMs + MIN_FLIGHT_MS,
+        endMs: Math.min(takeoffMs + (direction ? MAX_FLIGHT_MS : MAX_HOP_FLIGHT_MS), view.endMs),
+    };
     const isFreeBoot = direction !== null && !view.boots.includes(view.right);
-    const latestMs = takeoffMs + (direction ? MAX_FLIGHT_MS : MAX_HOP_FLIGHT_MS);
-    const landingMs = findBestTimeMs(
-        takeoffMs + MIN_FLIGHT_MS,
-        Math.min(latestMs, view.endMs),
-        (timeMs) =>
-            scoreLanding(
-                landingBoot,
-                timeMs,
-                isFreeBoot ? FREE_BOOT_DPS_PER_MPS : LANDING_DPS_PER_MPS,
-            ),
-    );
+    const landingMs = findLandingMs(landingBoot, landingRange, isFreeBoot);
     return {
         takeoffMs,
         landingMs,
