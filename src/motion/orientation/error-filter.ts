@@ -18,11 +18,11 @@ export const BIAS_Z = 6;
 const STATE_COUNT = 7;
 
 /** Random walk of the integrated velocity from vibration and clipped impacts, per √s. */
-const VELOCITY_NOISE_MPS = 0.1;
+const VELOCITY_NOISE_MPS = 0.25;
 /** Random walk of the gyroscope bias as the sensor cools on the ice, per √s. */
 const BIAS_DRIFT_DPS = 0.002;
 /** A skid or a swinging free foot breaks the assumption, so a large innovation counts less. */
-const OUTLIER_WEIGHT = 0.5;
+const OUTLIER_WEIGHT = 1;
 
 /** A skater's speed is unknown even at rest, which a straight glide cannot be told from. */
 const INITIAL_VELOCITY_MPS = 5;

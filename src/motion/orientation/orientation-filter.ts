@@ -15,14 +15,14 @@ import {
 /** The errors grow slowly, so correcting at 5 Hz is as accurate as on every frame. */
 const CORRECTION_INTERVAL_MS = 200;
 /** Speed across the blade that mounting twist and body sway leave on a clean edge. */
-const ACROSS_SPEED_MPS = 0.4;
+const ACROSS_SPEED_MPS = 0.25;
 /** At this angular rate the boot is as likely to be turning or off the ice as on an edge. */
 const FREE_FOOT_RATE_RADPS = 100 * RADIANS_PER_DEGREE;
 /** Far above any speed, because successive observations of one glide are not independent. */
-const ALONG_SPEED_MPS = 30;
+const ALONG_SPEED_MPS = 60;
 /** Random walk of the tilt per √s: gyroscope noise, and a share of the rate for scale errors. */
 const GYRO_NOISE_RAD = 0.03 * RADIANS_PER_DEGREE;
-const GYRO_SCALE_ERROR = 0.008;
+const GYRO_SCALE_ERROR = 0.0025;
 
 const MPS_PER_G_MS = GRAVITY_MPS2 / 1000;
 const HALF_RADIANS_PER_DEGREE_MS = RADIANS_PER_DEGREE / 2000;

@@ -4,7 +4,7 @@ import { getOscillation } from '../../signals/skating-measures';
 import { getChange, getMaxAbsolute, getMean } from '../../signals/statistics';
 import type { Candidate, Detector } from '../element-family';
 import { getLiftBalance } from '../free-foot';
-import { describeRotation } from '../rotation';
+import { describeRotation, getHeadingChangeDeg } from '../rotation';
 
 /** A held edge changes slowly, so it is judged in blocks of this length. */
 const BLOCK_MS = 5 * SLOW_STEP_MS;
@@ -23,12 +23,14 @@ const STEPPING_OSCILLATION_DPS = 35;
 const UNSEEN_LIFT_MS = 200;
 const MIN_HOLD_MS = 2000;
 /** The glide of a stroke can last as long, but is shorter than this and curves less. */
-const MAX_STROKE_GLIDE_MS = 2800;
+const MAX_STROKE_GLIDE_MS = 2200;
 const MAX_STROKE_CURVE_DEG = 70;
 /** In stroking, the gliding boot has pushed within the first time or pushes within the second. */
 const PUSH_BEFORE_MS = 2000;
 const PUSH_AFTER_MS = 800;
 const MIN_PUSH_RATE_DPS = 60;
+/** An edge whose curve goes on turns less than this within `PUSH_AFTER_MS`. */
+const MIN_TURN_DEG = 95;
 /** Longer holds are reported in parts, because the signals do not remember more. */
 const MAX_HOLD_MS = 30_000;
 
@@ -81,8 +83,12 @@ function isOnOneFoot(signals: MotionSignals, { boot, startMs, endMs }: Hold): bo
     );
 }
 
+function leadsIntoTurn(signals: MotionSignals, { endMs }: Hold): boolean {
+    return Math.abs(getHeadingChangeDeg(signals, endMs, endMs + PUSH_AFTER_MS)) > MIN_TURN_DEG;
+}
+
 function createCandidate(signals: MotionSignals, hold: Hold): Candidate | null {
-    if (!isOnOneFoot(signals, hold)) return null;
+    if (!isOnOneFoot(signals, hold) || leadsIntoTurn(signals, hold)) return null;
     const meanRateDps = getMean(hold.boot.yawRateDps, hold.startMs, hold.endMs);
     if (Math.abs(meanRateDps) > MAX_MEAN_RATE_DPS || isStrokeGlide(hold)) return null;
     return {
