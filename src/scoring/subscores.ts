@@ -1,9 +1,9 @@
-import { scaleLinear } from 'd3-scale';
-
 import { getTechnique } from '@/catalog/techniques';
-import type { SubscoreName, TechniqueId } from '@/catalog/terms';
+import { SUBSCORE_NAMES, type SubscoreName, type TechniqueId } from '@/catalog/terms';
+import { getAverage } from '@/motion/signals/list-statistics';
 import type { ElementMeasurements } from '@/motion/types';
 
+import { interpolateAnchors } from './interpolate-anchors';
 import { ANCHOR_SUBSCORES, getSubscoreRule } from './subscore-rules';
 import type { ScoringInput, Subscores } from './types';
 
@@ -20,11 +20,13 @@ const PUSHING_TECHNIQUE_IDS: TechniqueId[] = [
     'backward_crossovers',
 ];
 
-/** A boot tips this far toe-down when it leaves the ice after a correct push. */
-const MAX_CLEAN_PUSH_PITCH_DEG = 14;
+/** A blade that pushes from its edge tips toe-down by less than this. */
+const MAX_CLEAN_PUSH_PITCH_DEG = 7;
 
 /** Share of the edge subscore that remains, by the toe-down pitch of the push. */
-const getToePushFactor = scaleLinear([MAX_CLEAN_PUSH_PITCH_DEG, 30], [1, 0.4]).clamp(true);
+function getToePushFactor(pitchDeg: number): number {
+    return interpolateAnchors(pitchDeg, [MAX_CLEAN_PUSH_PITCH_DEG, 11, 30], [1, 0.7, 0.3]);
+}
 
 /** The value behind a subscore, or undefined if it was not measured. */
 export function getSubscoreMeasurement(
@@ -44,23 +46,28 @@ export function hasToePush(techniqueId: TechniqueId, measurements: ElementMeasur
     return getToePushDeg(techniqueId, measurements) > MAX_CLEAN_PUSH_PITCH_DEG;
 }
 
-function scaleMeasurement({ techniqueId, measurements }: ScoringInput, name: SubscoreName): number {
-    const value = getSubscoreMeasurement(techniqueId, name, measurements);
-    const { anchors } = getSubscoreRule(techniqueId, name);
-    return scaleLinear(anchors, ANCHOR_SUBSCORES).clamp(true).unknown(0)(value ?? NaN);
+function scaleMeasurement(input: ScoringInput, name: SubscoreName): number | undefined {
+    const value = getSubscoreMeasurement(input.techniqueId, name, input.measurements);
+    if (value === undefined || (name === 'balance' && input.sensorCount === 1)) return undefined;
+    const { anchors } = getSubscoreRule(input.techniqueId, name);
+    return interpolateAnchors(value, anchors, ANCHOR_SUBSCORES);
 }
 
+/**
+ * A subscore that could not be measured takes the mean of the others, so that it neither helps
+ * nor hurts. Power is the exception: without it the technique was not performed.
+ */
 export function computeSubscores(input: ScoringInput): Subscores {
-    const power = Math.round(scaleMeasurement(input, 'power'));
-    const credit = Math.min(1, power / FULL_CREDIT_POWER);
+    const [balance, edge, rhythm, power = 0] = SUBSCORE_NAMES.map((name) =>
+        scaleMeasurement(input, name),
+    );
+    const mean = getAverage([balance, edge, rhythm, power].filter((value) => value !== undefined));
+    const credit = Math.min(1, Math.round(power) / FULL_CREDIT_POWER);
     const toePushFactor = getToePushFactor(getToePushDeg(input.techniqueId, input.measurements));
     return {
-        balance:
-            input.sensorCount === 2
-                ? Math.round(credit * scaleMeasurement(input, 'balance'))
-                : null,
-        edge: Math.round(credit * toePushFactor * scaleMeasurement(input, 'edge')),
-        rhythm: Math.round(credit * scaleMeasurement(input, 'rhythm')),
-        power,
+        balance: input.sensorCount === 2 ? Math.round(credit * (balance ?? mean)) : null,
+        edge: Math.round(credit * toePushFactor * (edge ?? mean)),
+        rhythm: Math.round(credit * (rhythm ?? mean)),
+        power: Math.round(power),
     };
 }

@@ -26,7 +26,7 @@ test("a beginner's first tip targets the lowest subscore, whatever the recent av
 test("an advanced skater's first tip targets the subscore furthest below its recent average", () => {
     const input = createScoringInput('waltz_jump', { balance: 'beginner' });
 
-    const tips = getTips(input, { level: 'advanced', recentAverages: { balance: 62, power: 100 } });
+    const tips = getTips(input, { level: 'advanced', recentAverages: { balance: 52, power: 100 } });
 
     expect(tips[0]).toBe(WALTZ_CORRECTIONS.power);
 });

@@ -7,8 +7,11 @@ import type { ScoringInput, SkaterContext, Subscores } from './types';
 
 const MAX_TIP_COUNT = 3;
 
-/** A subscore from here up earns praise; a lower one earns a correction. */
+/** The best subscore earns praise from here up. */
 const MIN_PRAISE_SUBSCORE = 70;
+
+/** The next subscore in need earns a second correction below this. */
+const MAX_CORRECTION_SUBSCORE = 85;
 
 /** The live line is a correction unless even its subscore, the one most in need, reaches this. */
 const MIN_LIVE_PRAISE_SUBSCORE = 90;
@@ -87,8 +90,10 @@ export function selectTips(
     const ascending = listMeasuredSubscores(input, subscores).sort((a, b) => a.value - b.value);
     const focus = selectFocus(ascending, context);
     const others = ascending.filter((subscore) => subscore !== focus);
-    const weakest = others.find(({ value }) => value < MIN_PRAISE_SUBSCORE);
     const strongest = others.filter(({ value }) => value >= MIN_PRAISE_SUBSCORE).pop();
+    const weakest = others.find(
+        (subscore) => subscore !== strongest && subscore.value < MAX_CORRECTION_SUBSCORE,
+    );
 
     const tips = [
         focus.value < MIN_LIVE_PRAISE_SUBSCORE

@@ -4,7 +4,7 @@ import type { ElementMeasurements } from '@/motion/types';
 import { getSubscoreRule } from '@/scoring/subscore-rules';
 import type { ScoringInput, SkaterContext } from '@/scoring/types';
 
-/** Index of each anchor in a subscore rule. They earn 0, 60, 88 and 100. */
+/** Index of each anchor in a subscore rule. They earn 0, 50, 85 and 100. */
 const ANCHOR_INDEXES = { worst: 0, beginner: 1, advanced: 2, best: 3 };
 type AnchorName = keyof typeof ANCHOR_INDEXES;
 

@@ -2,6 +2,7 @@ import type { Direction } from '@/catalog/terms';
 
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
 import { getOutwardSign } from '../../signals/outward-sign';
+import type { TimeRange } from '../../signals/signal';
 import { getMean } from '../../signals/statistics';
 import {
     getCarveCorrelation,
@@ -14,6 +15,8 @@ import type { Swing } from './swing-tracker';
 
 /** Beginners' crossovers curve at 15 °/s or more; the other sets run nearly straight. */
 const MIN_CROSSOVER_CURVE_DPS = 12;
+/** On a circle a deep edge comes with a tight curve, so a deep edge on a wide one is a stroke. */
+const MIN_CURVE_DPS_PER_EDGE_DEG = 0.7;
 /** A first crossover's period includes some of the straight before it. */
 const MIN_ENTRY_CURVE_DPS = 4;
 /** A swing takes half of a swizzle's or a slalom's period, and less of the others'. */
@@ -44,19 +47,17 @@ export interface Cycle extends Swing {
     pattern: Pattern | null;
 }
 
-type Window = Pick<Cycle, 'boot' | 'startMs' | 'apexMs' | 'endMs'>;
+/** What one boot did around a swing. */
+interface Window extends TimeRange {
+    boot: BootSignals;
+    /** Inside edge just before the toe points furthest out. */
+    pushEdgeDeg: number;
+    isCarving: boolean;
+    isCarvingBackward: boolean;
+}
 
 export function isCrossovers(pattern: Pattern): pattern is Direction {
     return pattern === 'clockwise' || pattern === 'counterclockwise';
-}
-
-function isPush(signals: MotionSignals, { boot, apexMs }: Window): boolean {
-    const rollDeg = getMean(
-        boot.rollDeg,
-        apexMs - PUSH_BEFORE_APEX_MS,
-        apexMs + PUSH_AFTER_APEX_MS,
-    );
-    return getOutwardSign(signals, boot) * rollDeg > MIN_PUSH_EDGE_DEG;
 }
 
 function isPlanted({ boot, startMs, endMs }: Window): boolean {
@@ -64,47 +65,63 @@ function isPlanted({ boot, startMs, endMs }: Window): boolean {
 }
 
 /** Swizzles and slalom keep both blades on the ice, turning against or with each other. */
-function findTwoFootWork(
-    signals: MotionSignals,
-    window: Window,
-    isCarving: boolean,
-): Footwork | null {
+function findTwoFootWork(signals: MotionSignals, window: Window): Footwork | null {
     const { boot, startMs, endMs } = window;
     if (signals.boots.length === 1) {
         if (!isPlanted(window)) return null;
         const insideRatio = getInsideEdgeRatio(signals, boot, startMs, endMs);
-        return insideRatio > MIN_SWIZZLE_INSIDE_RATIO ? 'swizzles' : 'slalom';
+        if (insideRatio > MIN_SWIZZLE_INSIDE_RATIO) return 'swizzles';
+        return window.isCarving ? 'slalom' : null;
     }
     const yawCorrelation = getYawCorrelation(signals, startMs, endMs);
     if (yawCorrelation < -MIN_CORRELATION) return 'swizzles';
     // Boots also turn together in stroking, when one recovers while the other pushes.
     const isSlalom =
         yawCorrelation > MIN_CORRELATION &&
-        (isCarving || (isPlanted(window) && !isPush(signals, window)));
+        (window.isCarving || (window.pushEdgeDeg < MIN_PUSH_EDGE_DEG && isPlanted(window)));
     return isSlalom ? 'slalom' : null;
 }
 
-function classifyFootwork(
-    signals: MotionSignals,
-    window: Window,
-    carveCorrelation: number,
-): Footwork | null {
-    const twoFootWork = findTwoFootWork(signals, window, carveCorrelation > MIN_CORRELATION);
-    if (twoFootWork === null) return isPush(signals, window) ? 'stroking' : null;
-    const isBackward = carveCorrelation < -MIN_CORRELATION;
-    return isBackward ? null : twoFootWork;
+function classifyFootwork(signals: MotionSignals, window: Window): Footwork | null {
+    const twoFootWork = findTwoFootWork(signals, window);
+    if (twoFootWork === null) return window.pushEdgeDeg > MIN_PUSH_EDGE_DEG ? 'stroking' : null;
+    return window.isCarvingBackward ? null : twoFootWork;
 }
 
-/** Carved footwork needs no known curve, and survives the bend at the end of the rink. */
-function getPattern(
-    footwork: Footwork | null,
-    curveDps: number,
-    isCarved: boolean,
-): Pattern | null {
-    if (Math.abs(curveDps) > (isCarved ? 2 : 1) * MIN_CROSSOVER_CURVE_DPS) {
-        return curveDps > 0 ? 'counterclockwise' : 'clockwise';
-    }
+function getPattern(footwork: Footwork | null, curveDps: number, window: Window): Pattern | null {
+    // Carved footwork needs no known curve, and survives the bend at the end of the rink.
+    const isCarved = window.isCarving && (footwork === 'swizzles' || footwork === 'slalom');
+    const minCircleDps = Math.max(
+        (isCarved ? 2 : 1) * MIN_CROSSOVER_CURVE_DPS,
+        MIN_CURVE_DPS_PER_EDGE_DEG * window.pushEdgeDeg,
+    );
+    if (Math.abs(curveDps) > minCircleDps) return curveDps > 0 ? 'counterclockwise' : 'clockwise';
     return isCarved || !Number.isNaN(curveDps) ? footwork : null;
+}
+
+function createWindow(
+    signals: MotionSignals,
+    boot: BootSignals,
+    swing: Swing,
+    periodMs: number,
+): Window {
+    const { apexMs, endMs } = swing;
+    const windowMs = Math.max(MIN_WINDOW_MS, WINDOW_PER_SWING * (endMs - apexMs));
+    const startMs = endMs - (periodMs < windowMs ? periodMs : windowMs);
+    const rollDeg = getMean(
+        boot.rollDeg,
+        apexMs - PUSH_BEFORE_APEX_MS,
+        apexMs + PUSH_AFTER_APEX_MS,
+    );
+    const carveCorrelation = getCarveCorrelation(boot, startMs, endMs);
+    return {
+        boot,
+        startMs,
+        endMs,
+        pushEdgeDeg: getOutwardSign(signals, boot) * rollDeg,
+        isCarving: carveCorrelation > MIN_CORRELATION,
+        isCarvingBackward: carveCorrelation < -MIN_CORRELATION,
+    };
 }
 
 /** `periodMs` is the time since the boot's previous beat, or NaN after a pause. */
@@ -114,16 +131,12 @@ export function createCycle(
     swing: Swing,
     periodMs: number,
 ): Cycle {
-    const { apexMs, beatMs, endMs, amplitudeDeg } = swing;
-    const windowMs = Math.max(MIN_WINDOW_MS, WINDOW_PER_SWING * (endMs - apexMs));
-    const startMs = endMs - (periodMs < windowMs ? periodMs : windowMs);
-    const carveCorrelation = getCarveCorrelation(boot, startMs, endMs);
-    const footwork = classifyFootwork(signals, { boot, startMs, apexMs, endMs }, carveCorrelation);
+    const { beatMs } = swing;
+    const window = createWindow(signals, boot, swing, periodMs);
+    const footwork = classifyFootwork(signals, window);
     const curveRateDps = periodMs > 0 ? getCurveRateDps(signals, beatMs - periodMs, beatMs) : NaN;
-    const isCarved =
-        (footwork === 'swizzles' || footwork === 'slalom') && carveCorrelation > MIN_CORRELATION;
-    const pattern = getPattern(footwork, curveRateDps, isCarved);
-    return { boot, startMs, apexMs, beatMs, endMs, amplitudeDeg, footwork, curveRateDps, pattern };
+    const pattern = getPattern(footwork, curveRateDps, window);
+    return { ...swing, boot, startMs: window.startMs, footwork, curveRateDps, pattern };
 }
 
 /** True if `cycle` can belong to a set of `pattern`, though it may not prove that pattern itself. */

@@ -1,15 +1,12 @@
 import type { BootSignals } from '../../signals/motion-signals';
-import { getMedian } from './list-statistics';
-import { fitsPattern, type Cycle, type Pattern } from './cycles';
+import { fitsPattern, isCrossovers, type Cycle, type Pattern } from './cycles';
+import { countRepetitions, isAlternating, isLongEnough } from './repetitions';
+import { continuesPush, followsPause, isGlidingFoot, repeatsCrossover } from './stray-swings';
 
-/** A set has this many repetitions; a shorter remainder counts from `MIN_REPETITION_COUNT`. */
+/** A set is reported as soon as it has this many repetitions. */
 const FULL_REPETITION_COUNT = 8;
-const MIN_REPETITION_COUNT = 4;
 /** This many consecutive cycles of another pattern start a new set; fewer are a slip. */
 const PATTERN_CHANGE_CYCLE_COUNT = 2;
-/** Repetitions resemble each other. A swing this many times larger or smaller is a stray step. */
-const MAX_AMPLITUDE_FACTOR = 2;
-const MAX_STRIDE_FACTOR = 1.3;
 
 export interface CountedSet {
     pattern: Pattern;
@@ -21,44 +18,6 @@ export interface SetCounter {
     addCycle(cycle: Cycle): void;
     /** Reports the remainder, if it is long enough, and starts again. */
     finish(): void;
-}
-
-/** Strokes and slalom curves alternate between the boots; the others need both boots for one. */
-export function isAlternating(pattern: Pattern): boolean {
-    return pattern === 'stroking' || pattern === 'slalom';
-}
-
-export function groupByBoot(cycles: Cycle[], boots: BootSignals[]): Cycle[][] {
-    return boots.map((boot) => cycles.filter((cycle) => cycle.boot === boot));
-}
-
-/** One boot can swing too little to be seen, so the other one's count decides. */
-function countRepetitions(cycles: Cycle[], pattern: Pattern, boots: BootSignals[]): number {
-    return isAlternating(pattern)
-        ? (2 * cycles.length) / boots.length
-        : Math.max(...groupByBoot(cycles, boots).map((bootCycles) => bootCycles.length));
-}
-
-function hasTypicalAmplitude(cycle: Cycle, _index: number, bootCycles: Cycle[]): boolean {
-    const ratio = cycle.amplitudeDeg / getMedian(bootCycles.map((other) => other.amplitudeDeg));
-    return ratio < MAX_AMPLITUDE_FACTOR && ratio > 1 / MAX_AMPLITUDE_FACTOR;
-}
-
-/** Four strokes are two strides, one of each boot, and equally long unless one has a pause. */
-function hasStrayStroke(cyclesByBoot: Cycle[][]): boolean {
-    if (cyclesByBoot.some((bootCycles) => bootCycles.length !== 2)) return true;
-    const [leftMs, rightMs] = cyclesByBoot.map(([first, second]) => second.beatMs - first.beatMs);
-    return Math.max(leftMs / rightMs, rightMs / leftMs) > MAX_STRIDE_FACTOR;
-}
-
-function isLongEnough(cycles: Cycle[], pattern: Pattern, boots: BootSignals[]): boolean {
-    const regularByBoot = groupByBoot(cycles, boots).map((own) => own.filter(hasTypicalAmplitude));
-    const count = countRepetitions(regularByBoot.flat(), pattern, boots);
-    if (pattern === 'stroking' && count === MIN_REPETITION_COUNT) {
-        // Three strokes are the usual approach to an element, and one sensor cannot rule them out.
-        return boots.length === 2 && !hasStrayStroke(regularByBoot);
-    }
-    return count >= MIN_REPETITION_COUNT;
 }
 
 /** Groups an unbroken sequence of cycles into sets of one pattern. */
@@ -81,6 +40,10 @@ export function createSetCounter(
 
     /** The last swizzle or crossover of a set is complete when both boots have swung. */
     function countCycle(cycle: Cycle, current: Pattern): void {
+        if (isCrossovers(current) && repeatsCrossover(cycle, counted)) return;
+        if (current === 'stroking' && boots.length === 2 && continuesPush(cycle, counted))
+            counted.pop();
+        if (current === 'stroking' && followsPause(cycle, counted)) reportSet();
         if (countRepetitions([...counted, cycle], current, boots) > FULL_REPETITION_COUNT) {
             reportSet();
         }
@@ -97,7 +60,7 @@ export function createSetCounter(
 
     /** The new set starts where its cycles do, which is up to one cycle a boot into the old set. */
     function changePattern(next: Pattern): void {
-        const all = [...counted, ...undecided];
+        const all = [...counted, ...undecided.filter((cycle) => !isGlidingFoot(cycle, next))];
         const minIndex = Math.max(0, counted.length - boots.length);
         let index = all.length - 1;
         while (index > minIndex && fitsPattern(all[index - 1], next)) index--;
@@ -113,14 +76,14 @@ export function createSetCounter(
         const proven = cycle.pattern;
         if (proven === null) return;
         if (proven === pattern) {
-            countUndecided(
-                proven,
-                (other) => other.footwork !== null || fitsPattern(other, proven),
-            );
+            countUndecided(proven, (other) => !isGlidingFoot(other, proven));
             return;
         }
-        const fitting = undecided.filter((other) => fitsPattern(other, proven));
-        if (fitting.length >= PATTERN_CHANGE_CYCLE_COUNT) changePattern(proven);
+        // A cycle of unknown curve fits any circle, so it is no evidence for one.
+        const evidence = undecided.filter((other) =>
+            isCrossovers(proven) ? other.pattern === proven : fitsPattern(other, proven),
+        );
+        if (evidence.length >= PATTERN_CHANGE_CYCLE_COUNT) changePattern(proven);
     }
 
     function finish(): void {

@@ -1,6 +1,6 @@
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
 import { getOutwardSign } from '../../signals/outward-sign';
-import { getLatest, getMax, getMin, getValueAt } from '../../signals/statistics';
+import { getChange, getLatest, getMax, getMin, getValueAt } from '../../signals/statistics';
 import type { Candidate, Detector } from '../element-family';
 import { createCycle, isCrossovers, type Cycle } from './cycles';
 import { createSetCounter, type CountedSet } from './set-counter';
@@ -11,8 +11,13 @@ import { createSwingTracker, type Swing } from './swing-tracker';
 const MIN_RATE_RANGE_DPS = 25;
 /** A boot that turns faster is in a turn, a spin or a jump, which ends the set. */
 const MAX_YAW_RATE_DPS = 550;
-/** A swing this much smaller than the boot's previous one is the glide between two pushes. */
-const MIN_RELATIVE_AMPLITUDE = 0.35;
+/** A crossover goes 105° round its circle at most; a slow turn goes further. */
+const MAX_CYCLE_TURN_DEG = 160;
+/** A ripple is this much smaller than the boot's previous swing, and comes this much early. */
+const MAX_RIPPLE_SHARE_OF_AMPLITUDE = 0.6;
+const MAX_RIPPLE_SHARE_OF_PERIOD = 0.8;
+/** On a curve this tight a small, early swing is the first crossover after long strokes. */
+const MAX_RIPPLE_CURVE_DPS = 25;
 /** A period this much longer than the previous one contains a pause. */
 const MAX_PERIOD_GROWTH = 1.7;
 /** The slowest swizzles take 3 s, and the longest strokes 4 s from one boot's push to its next. */
@@ -20,8 +25,9 @@ const MAX_SWING_INTERVAL_MS = 4600;
 
 /** The boots are still working while a yaw rate changes this much within `ACTIVITY_WINDOW_MS`. */
 const ACTIVE_SHARE_OF_RANGE = 0.13;
-const MAX_ACTIVE_CHANGE_DPS = 20;
 const ACTIVITY_WINDOW_MS = 240;
+/** Swizzles can slow down to a crawl from one to the next. */
+const MAX_ACTIVE_CHANGE_DPS = { swizzles: 9, other: 20 };
 /** A glide ends the set when it is this long, and well beyond the set's own longest glide. */
 const MIN_FINAL_GLIDE_MS = 1300;
 const FINAL_GLIDE_FACTOR = 1.5;
@@ -45,6 +51,21 @@ function createSequence(nowMs: number): Sequence {
         longestGlideMs: 0,
         activeChangeDps: 0,
     };
+}
+
+function hasTurnedAround(boot: BootSignals, previous: Swing, swing: Swing): boolean {
+    return Math.abs(getChange(boot.headingDeg, previous.beatMs, swing.beatMs)) > MAX_CYCLE_TURN_DEG;
+}
+
+/** A pushing blade carves, and a gliding one weaves, between the swings that count. */
+function isRipple(cycle: Cycle, previous: Cycle, latestPeriodMs: number): boolean {
+    const expectedPeriodMs = Math.min(latestPeriodMs, MAX_SWING_INTERVAL_MS);
+    return (
+        cycle.amplitudeDeg < MAX_RIPPLE_SHARE_OF_AMPLITUDE * previous.amplitudeDeg &&
+        cycle.beatMs - previous.beatMs < MAX_RIPPLE_SHARE_OF_PERIOD * expectedPeriodMs &&
+        Math.abs(cycle.curveRateDps) < MAX_RIPPLE_CURVE_DPS &&
+        (cycle.footwork !== 'swizzles' || previous.footwork !== 'swizzles')
+    );
 }
 
 function createCandidate(set: CountedSet): Candidate & SetSpan {
@@ -80,25 +101,25 @@ export function createSetDetector(
     }
 
     function handleSwing(boot: BootSignals, swing: Swing): void {
-        const previous = sequence?.latestCycles.get(boot);
-        if (previous && swing.amplitudeDeg < MIN_RELATIVE_AMPLITUDE * previous.amplitudeDeg) return;
         const openingMs = 2 * swing.apexMs - swing.beatMs;
         const maxRateDps = getMax(boot.yawRateDps, openingMs, swing.endMs);
         const minRateDps = getMin(boot.yawRateDps, openingMs, swing.endMs);
         if (Math.max(maxRateDps, -minRateDps) > MAX_YAW_RATE_DPS) return finish();
-        const rateRangeDps = maxRateDps - minRateDps;
-        if (rateRangeDps < MIN_RATE_RANGE_DPS) return;
+        if (maxRateDps - minRateDps < MIN_RATE_RANGE_DPS) return;
 
         sequence ??= createSequence(signals.endMs);
+        const previous = sequence.latestCycles.get(boot);
         const periodMs = previous ? swing.beatMs - previous.beatMs : NaN;
+        if (previous && hasTurnedAround(boot, previous, swing)) return finish();
         const isUnbroken = periodMs < MAX_PERIOD_GROWTH * sequence.latestPeriodMs;
         const cycle = createCycle(signals, boot, swing, isUnbroken ? periodMs : NaN);
+        if (previous && isRipple(cycle, previous, sequence.latestPeriodMs)) return;
         if (previous) sequence.latestPeriodMs = periodMs;
         sequence.latestCycles.set(boot, cycle);
         sequence.latestSwingMs = signals.endMs;
         sequence.activeChangeDps = Math.min(
-            MAX_ACTIVE_CHANGE_DPS,
-            ACTIVE_SHARE_OF_RANGE * rateRangeDps,
+            MAX_ACTIVE_CHANGE_DPS[cycle.footwork === 'swizzles' ? 'swizzles' : 'other'],
+            ACTIVE_SHARE_OF_RANGE * (maxRateDps - minRateDps),
         );
         counter.addCycle(cycle);
     }

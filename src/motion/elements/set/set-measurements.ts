@@ -1,5 +1,6 @@
+import { getAverage, getMedian, listDifferences } from '../../signals/list-statistics';
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
-import type { TimeRange } from '../../signals/signal';
+import { SLOW_STEP_MS, type TimeRange } from '../../signals/signal';
 import { estimateSpeedMps } from '../../signals/skating-measures';
 import {
     averageBoots,
@@ -8,81 +9,102 @@ import {
     getMean,
     getMin,
     getValueAt,
-    findMaxTimeMs,
+    readValues,
 } from '../../signals/statistics';
 import type { ElementSpan, Quantities } from '../element-family';
-import { isCrossovers } from './cycles';
-import { groupByBoot, isAlternating, type CountedSet } from './set-counter';
+import { isCrossovers, type Cycle } from './cycles';
+import { groupByBoot, isAlternating } from './repetitions';
+import type { CountedSet } from './set-counter';
+
+/** A push is at its strongest, and the blade still on the ice, at this share of its edge. */
+const PUSH_EDGE_SHARE = 0.85;
 
 export interface SetSpan extends ElementSpan {
     /** Absent on an element of another family, which is measured as a single repetition. */
     set?: CountedSet;
 }
 
-function getAverage(values: number[]): number {
-    return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-function getIntervals(timesMs: number[]): number[] {
-    return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
-}
-
-/** Times from one repetition to the next. */
-function listPeriodsMs({ pattern, cycles }: CountedSet): number[] {
+/** The cycles of each boot that swung, the boot with the most first. */
+function listBootCycles({ cycles }: CountedSet): Cycle[][] {
     const boots = [...new Set(cycles.map((cycle) => cycle.boot))];
-    if (isAlternating(pattern) && boots.length === 2) {
-        return getIntervals(cycles.map((cycle) => cycle.beatMs));
-    }
-    return groupByBoot(cycles, boots).flatMap((bootCycles) =>
-        getIntervals(bootCycles.map((cycle) => cycle.beatMs)),
+    return groupByBoot(cycles, boots).sort((a, b) => b.length - a.length);
+}
+
+/**
+ * The median period, and its median change from one repetition to the next. Medians and the
+ * steadier boot keep one extra or missed swing from reading as a broken rhythm.
+ */
+function measureRhythm(set: CountedSet): Quantities {
+    const bootCycles = listBootCycles(set);
+    const alternates = isAlternating(set.pattern);
+    const sequences = alternates ? [set.cycles] : bootCycles;
+    const repetitionsPerPeriod = alternates && bootCycles.length === 1 ? 2 : 1;
+    const rhythms = sequences.map((cycles) => {
+        const periodsMs = listDifferences(cycles.map((cycle) => cycle.beatMs));
+        const periodMs = getMedian(periodsMs);
+        const changeMs = getMedian(listDifferences(periodsMs).map(Math.abs));
+        return {
+            periodMs: periodMs / repetitionsPerPeriod,
+            periodVariationPct: (100 * changeMs) / periodMs,
+        };
+    });
+    return rhythms.reduce((best, rhythm) =>
+        rhythm.periodVariationPct < best.periodVariationPct ? rhythm : best,
     );
 }
 
-function getVariationPct(values: number[]): number {
-    const mean = getAverage(values);
-    return (100 * Math.sqrt(getAverage(values.map((value) => (value - mean) ** 2)))) / mean;
-}
-
-/** Whole periods of the boot that swung most often. Each holds one swing of either boot. */
+/** Whole periods of one boot, so that each window holds one swing of either boot. */
 function listWindows(span: SetSpan): TimeRange[] {
     if (!span.set) return [span];
-    const { cycles } = span.set;
-    const [leading] = groupByBoot(cycles, [...new Set(cycles.map((cycle) => cycle.boot))]).sort(
-        (a, b) => b.length - a.length,
-    );
-    return leading
-        .slice(1)
-        .map((cycle, index) => ({ startMs: leading[index].endMs, endMs: cycle.endMs }));
+    const [cycles] = listBootCycles(span.set);
+    return cycles.slice(1).map(({ endMs }, index) => ({ startMs: cycles[index].endMs, endMs }));
+}
+
+/** Half of the yaw rate's range: its peak against the curve of the path. */
+function getPushRateDps({ yawRateDps }: BootSignals, { startMs, endMs }: TimeRange): number {
+    return (getMax(yawRateDps, startMs, endMs) - getMin(yawRateDps, startMs, endMs)) / 2;
+}
+
+/** Toe-down pitch as the edge deepens. A free leg points its toe later, which is correct. */
+function getToePushDeg(boot: BootSignals, { startMs, endMs }: TimeRange): number {
+    const edgesDeg = readValues(boot.rollDeg, startMs, endMs).map(Math.abs);
+    const deepestDeg = Math.max(...edgesDeg);
+    const shallowestDeg = Math.min(...edgesDeg);
+    const pushEdgeDeg = shallowestDeg + PUSH_EDGE_SHARE * (deepestDeg - shallowestDeg);
+    let index = edgesDeg.indexOf(deepestDeg);
+    while (index > 0 && edgesDeg[index - 1] > pushEdgeDeg) index--;
+    return Math.max(0, getValueAt(boot.pitchDeg, startMs + index * SLOW_STEP_MS));
+}
+
+/** In crossovers the feet do different work, and the fault is an inside foot that does none. */
+function getAsymmetryPct(signals: MotionSignals, span: SetSpan, ratesDps: number[]): number {
+    const leftExcessPct = (100 * (ratesDps[0] - ratesDps[1])) / (ratesDps[0] + ratesDps[1]);
+    if (!span.set || !isCrossovers(span.set.pattern)) return Math.abs(leftExcessPct);
+    const isLeftInside = getMean(signals.left.rollDeg, span.startMs, span.endMs) < 0;
+    return Math.max(0, isLeftInside ? -leftExcessPct : leftExcessPct);
 }
 
 export function measureSet(signals: MotionSignals, span: SetSpan): Quantities {
+    const { set } = span;
     const windows = listWindows(span);
-    const average = (getValue: (startMs: number, endMs: number) => number) =>
-        getAverage(windows.map(({ startMs, endMs }) => getValue(startMs, endMs)));
-    const getPushRateDps = ({ yawRateDps }: BootSignals) =>
-        average(
-            (startMs, endMs) =>
-                getMax(yawRateDps, startMs, endMs) - getMin(yawRateDps, startMs, endMs),
-        ) / 2;
-    const pushRatesDps = signals.boots.map(getPushRateDps);
-    const pushRateDps = getAverage(pushRatesDps);
-    const periodsMs = span.set ? listPeriodsMs(span.set) : [];
+    const getTypical = (getValue: (boot: BootSignals, window: TimeRange) => number) =>
+        signals.boots.map((boot) => getMedian(windows.map((window) => getValue(boot, window))));
+    const pushRatesDps = getTypical(getPushRateDps);
+    const measurements = {
+        pushRateDps: getAverage(pushRatesDps),
+        asymmetryPct: getAsymmetryPct(signals, span, pushRatesDps),
+        edgeAngleDeg: getAverage(
+            getTypical((boot, { startMs, endMs }) => getMaxAbsolute(boot.rollDeg, startMs, endMs)),
+        ),
+    };
+    if (!set) return measurements;
     return {
-        repetitionCount: span.set?.repetitionCount ?? NaN,
-        periodMs: getAverage(periodsMs),
-        periodVariationPct: getVariationPct(periodsMs),
-        pushRateDps,
-        asymmetryPct: (50 * Math.abs(pushRatesDps[0] - pushRatesDps[1])) / pushRateDps,
-        edgeAngleDeg: averageBoots(signals, (boot) =>
-            average((startMs, endMs) => getMaxAbsolute(boot.rollDeg, startMs, endMs)),
-        ),
-        toePushDeg: averageBoots(signals, (boot) =>
-            average((startMs, endMs) => getMax(boot.pitchDeg, startMs, endMs)),
-        ),
-        speedMps: averageBoots(signals, (boot) =>
-            span.set && isCrossovers(span.set.pattern)
-                ? estimateSpeedMps(boot, span.coreStartMs, span.coreEndMs)
-                : NaN,
-        ),
+        ...measurements,
+        ...measureRhythm(set),
+        repetitionCount: set.repetitionCount,
+        toePushDeg: Math.max(...getTypical(getToePushDeg)),
+        speedMps: isCrossovers(set.pattern)
+            ? averageBoots(signals, (boot) => estimateSpeedMps(boot, span.startMs, span.endMs))
+            : NaN,
     };
 }

@@ -16,7 +16,7 @@ const MIN_THRESHOLD_DEG = 2;
 const THRESHOLD_SHARE = 0.3;
 const THRESHOLD_DECAY_PER_STEP = Math.exp(-SLOW_STEP_MS / 1500);
 /** A toe that takes longer from its apex to pointing in has paused between two movements. */
-const MAX_RETURN_MS = 1800;
+const MAX_RETURN_MS = 2000;
 
 /** A turn of one boot's toe from outward to inward, relative to the path. */
 export interface Swing {

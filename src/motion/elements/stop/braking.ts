@@ -18,7 +18,11 @@ export function getTurnedBoots(signals: MotionSignals, turn: TimeRange): TurnedB
     }));
 }
 
-function getBootBrakingG({ boot, turnDeg }: TurnedBoot, startMs: number, endMs: number): number {
+export function getBootBrakingG(
+    { boot, turnDeg }: TurnedBoot,
+    startMs: number,
+    endMs: number,
+): number {
     const turnRad = turnDeg * RADIANS_PER_DEGREE;
     return (
         getMean(boot.leftwardAccelG, startMs, endMs) * Math.sin(turnRad) -

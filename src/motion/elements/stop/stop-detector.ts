@@ -42,7 +42,7 @@ export function createStopDetector(
         return false;
     }
 
-    /** `held` is null for a gliding foot, which has not turned and is viewed as the left. */
+    /** `held` is null for a gliding foot, which has not turned and is viewed as the right. */
     function reportStop(held: Stance | null, skidStartMs: number, endMs: number): void {
         const startMs = held?.turnStartMs ?? skidStartMs;
         stance = null;
@@ -54,7 +54,7 @@ export function createStopDetector(
             coreEndMs: endMs,
             skidStartMs,
             direction: held && getDirection(held),
-            isMirrored: held ? held.leading.turnDeg < 0 : boots[0] === signals.right,
+            isMirrored: held ? held.leading.turnDeg < 0 : boots[0] === signals.left,
         });
     }
 

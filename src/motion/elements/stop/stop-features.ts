@@ -13,6 +13,7 @@ export const STOP_FEATURE_SPREADS: Quantities = {
     rightTurnDeg: 12,
     logBraking: 0.4,
     logTurnRate: 0.35,
+    logDuration: 0.35,
     leanDeg: 7,
 };
 
@@ -31,6 +32,7 @@ export function computeStopFeatures(signals: MotionSignals, span: StopSpan): Qua
         rightTurnDeg: getTurnDeg(signals.right),
         logBraking: Math.log(brakingG + BRAKING_FLOOR_G),
         logTurnRate: Math.log(turnRateDps + TURN_RATE_FLOOR_DPS),
+        logDuration: Math.log((coreEndMs - coreStartMs) / 1000),
         leanDeg: averageBoots(signals, (boot) => getMean(boot.rollDeg, skidStartMs, coreEndMs)),
     };
 }

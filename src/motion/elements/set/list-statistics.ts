@@ -1,3 +1,0 @@
-export function getMedian(values: number[]): number {
-    return [...values].sort((a, b) => a - b)[values.length >> 1];
-}
