@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { scrollTo, type Tour } from './tour';
 
 export const historyTour: Tour = {
@@ -75,9 +77,13 @@ export const historyTour: Tour = {
         await app.press('Favorites', 'radio');
         await capture('history-favorites');
 
-        await app.page.goto(analysisUrl);
         await app.restart('Restart in 91 days');
-        await app.waitForText(/^Motion traces are kept for 90 days/, 120_000);
+        // Pruning runs in the background, and an open chart keeps the samples that it has read.
+        await expect(async () => {
+            await app.page.goto(analysisUrl);
+            await app.waitForText(/^Motion traces are kept for 90 days/, 15_000);
+        }).toPass();
+        await scrollTo(app, 'Next time');
         await capture('analysis-pruned');
 
         await app.press('More actions');

@@ -34,12 +34,16 @@ export function showSaveError(): void {
 function renderNotice({ text1, props, isVisible }: ToastConfigParams<{ action?: ToastAction }>) {
     const { action } = props;
 
+    // The library only slides a hidden toast off the screen, where screen readers still find it.
+    if (!isVisible) {
+        return null;
+    }
     return (
-        <HStack role="alert" aria-hidden={!isVisible} gap={4} style={styles.notice}>
+        <HStack role="alert" gap={4} style={styles.notice}>
             <Text variant="detailLabel" color="background" style={styles.message}>
                 {text1}
             </Text>
-            {action && isVisible && (
+            {action && (
                 <TextButton
                     label={action.label}
                     color="accentOnInverse"

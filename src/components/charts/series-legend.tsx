@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import Svg from 'react-native-svg';
 
+import { Circle } from '../primitives/circle';
 import { HStack } from '../primitives/stack';
 import { Text } from '../primitives/text';
 import { SeriesLine } from './series-line';
@@ -12,6 +14,19 @@ export function SeriesLegend({ label, isSecond = false }: { label: string; isSec
             </Svg>
             <Text variant="captionLabel" color={isSecond ? 'secondSeries' : 'accentText'} isTabular>
                 {label}
+            </Text>
+        </HStack>
+    );
+}
+
+export function FlightLegend() {
+    const { t } = useTranslation('common');
+
+    return (
+        <HStack gap={1.5}>
+            <Circle size={12} />
+            <Text variant="caption" color="muted">
+                {t('trace.flight')}
             </Text>
         </HStack>
     );

@@ -1,13 +1,18 @@
-import { Path } from 'react-native-svg';
+import { Polyline } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
+interface SeriesLineProps {
+    points: { x: number; y: number }[];
+    isSecond?: boolean;
+}
+
 /** The second series is dashed as well as colored, so that color is not the only cue. */
-export function SeriesLine({ path, isSecond = false }: { path: string; isSecond?: boolean }) {
+export function SeriesLine({ points, isSecond = false }: SeriesLineProps) {
     const { colors } = useUnistyles().theme;
 
     return (
-        <Path
-            d={path}
+        <Polyline
+            points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
             fill="none"
             stroke={isSecond ? colors.secondSeries : colors.accentText}
             strokeWidth={2.25}

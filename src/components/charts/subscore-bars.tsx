@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { SUBSCORE_NAMES, type SubscoreName } from '@/catalog/terms';
 
@@ -19,11 +20,16 @@ export function SubscoreBars({ subscores, describeSubscore }: SubscoreBarsProps)
     const { t } = useTranslation('common');
     const lowest = Math.min(...SUBSCORE_NAMES.map((name) => subscores[name] ?? Infinity));
 
-    return SUBSCORE_NAMES.map((name) => {
+    const bars = SUBSCORE_NAMES.map((name) => {
         const score = subscores[name];
         const isWeakest = score === lowest && score < STRONG_SUBSCORE;
         return (
-            <VStack key={name} accessible gap={2}>
+            <VStack
+                key={name}
+                accessible
+                gap={2}
+                style={styles.bar(describeSubscore !== undefined)}
+            >
                 <HStack justify="space-between" align="flex-start" gap={3}>
                     <Text variant="detailLabel">
                         {t(`subscore.${name}`)}
@@ -43,4 +49,12 @@ export function SubscoreBars({ subscores, describeSubscore }: SubscoreBarsProps)
             </VStack>
         );
     });
+
+    return <HStack style={styles.bars}>{bars}</HStack>;
 }
+
+const styles = StyleSheet.create((theme) => ({
+    bars: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: theme.space(4) },
+    // Without measurements, two bars fit side by side.
+    bar: (hasMeasurement: boolean) => ({ width: hasMeasurement ? '100%' : '46%' }),
+}));

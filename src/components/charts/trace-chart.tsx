@@ -1,9 +1,9 @@
-import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
+import { ticks } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { interpolate } from 'react-native-reanimated';
 import { Line, Rect } from 'react-native-svg';
-import { useUnistyles } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { formatSeconds } from '@/helpers/format';
 import type { TraceSample } from '@/hooks/use-traces';
@@ -14,7 +14,7 @@ import { AxisLabels } from './axis-labels';
 import { findNearest } from './find-nearest';
 import { GridLine } from './grid-line';
 import { ScrubArea } from './scrub-area';
-import { SeriesLegend } from './series-legend';
+import { FlightLegend, SeriesLegend } from './series-legend';
 import { SeriesLine } from './series-line';
 
 const HEIGHT_PT = 132;
@@ -55,15 +55,14 @@ export function TraceChart({ series, flight }: TraceChartProps) {
 
     function renderPlot(plotWidth: number) {
         const values = allSamples.map((sample) => sample[quantity]);
-        const scaleX = scaleLinear([0, durationMs], [0, plotWidth]);
-        const scaleY = scaleLinear(
-            [Math.min(0, ...values), Math.max(1, ...values)],
-            [HEIGHT_PT - PLOT_PADDING_PT, PLOT_PADDING_PT],
-        );
-        const buildPath = line<TraceSample>(
-            (sample) => scaleX(sample.timeMs),
-            (sample) => scaleY(sample[quantity]),
-        );
+        const [minimum, maximum] = [Math.min(0, ...values), Math.max(1, ...values)];
+        const scaleX = (timeMs: number) => interpolate(timeMs, [0, durationMs], [0, plotWidth]);
+        const scaleY = (value: number) =>
+            interpolate(value, [minimum, maximum], [HEIGHT_PT - PLOT_PADDING_PT, PLOT_PADDING_PT]);
+        const toPoint = (sample: TraceSample) => ({
+            x: scaleX(sample.timeMs),
+            y: scaleY(sample[quantity]),
+        });
         return (
             <>
                 {flight && (
@@ -75,11 +74,11 @@ export function TraceChart({ series, flight }: TraceChartProps) {
                         fill={colors.raised}
                     />
                 )}
-                {scaleY.ticks(TICK_COUNT).map((tick) => (
+                {ticks(minimum, maximum, TICK_COUNT).map((tick) => (
                     <GridLine key={tick} y={scaleY(tick)} plotWidth={plotWidth} label={`${tick}`} />
                 ))}
                 {series.map(({ label, samples, isSecond }) => (
-                    <SeriesLine key={label} path={buildPath(samples) ?? ''} isSecond={isSecond} />
+                    <SeriesLine key={label} points={samples.map(toPoint)} isSecond={isSecond} />
                 ))}
                 {scrubMs !== null && (
                     <Line
@@ -99,7 +98,7 @@ export function TraceChart({ series, flight }: TraceChartProps) {
 
     return (
         <VStack gap={3}>
-            <HStack gap={4}>
+            <HStack style={styles.legend}>
                 {series.map((item) => (
                     <SeriesLegend
                         key={item.label}
@@ -107,6 +106,7 @@ export function TraceChart({ series, flight }: TraceChartProps) {
                         isSecond={item.isSecond}
                     />
                 ))}
+                {flight && <FlightLegend />}
             </HStack>
             <VStack gap={1.5}>
                 <ScrubArea
@@ -118,8 +118,7 @@ export function TraceChart({ series, flight }: TraceChartProps) {
                 </ScrubArea>
                 <AxisLabels
                     start={t('duration.seconds', { seconds: 0 })}
-                    middle={scrubMs === null ? flight && t('trace.flight') : formatTime(scrubMs)}
-                    isMiddleEmphasized={scrubMs !== null}
+                    middle={scrubMs === null ? undefined : formatTime(scrubMs)}
                     end={formatTime(durationMs)}
                 />
             </VStack>
@@ -133,3 +132,7 @@ export function TraceChart({ series, flight }: TraceChartProps) {
         </VStack>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    legend: { flexWrap: 'wrap', columnGap: theme.space(3), rowGap: theme.space(1) },
+}));

@@ -44,13 +44,13 @@ export function TrendChart({ points, range, height }: TrendChartProps) {
 
     function renderPlot(width: number) {
         const area = { width, height, padding: PLOT_PADDING_PT };
-        const { path, markers, ticks } = layOutTrend(points, range, area);
+        const { markers, ticks } = layOutTrend(points, range, area);
         return (
             <>
                 {ticks.map(({ score, y }) => (
                     <GridLine key={score} y={y} plotWidth={width} label={String(score)} />
                 ))}
-                <SeriesLine path={path} />
+                <SeriesLine points={markers} />
                 {markers.map(({ dayKey, x, y }) => (
                     <Circle
                         key={dayKey}
@@ -76,7 +76,6 @@ export function TrendChart({ points, range, height }: TrendChartProps) {
             <AxisLabels
                 start={formatDay(range.firstDayKey, range.lastDayKey)}
                 middle={scrubbedPoint ? describePoint(scrubbedPoint) : undefined}
-                isMiddleEmphasized
                 end={t('today')}
             />
         </VStack>

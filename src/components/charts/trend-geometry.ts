@@ -1,5 +1,4 @@
-import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
+import { interpolate } from 'react-native-reanimated';
 
 import { countDaysBetween, type DayRange } from '@/helpers/day-keys';
 import type { TrendPoint } from '@/hooks/data-types';
@@ -14,7 +13,7 @@ interface PlotArea {
     padding: number;
 }
 
-function getScoreDomain(points: TrendPoint[]): [number, number] {
+export function getScoreDomain(points: TrendPoint[]): [number, number] {
     const scores = points.map((point) => point.averageScore);
     const minimum = Math.floor((Math.min(...scores) - 1) / SCORE_AXIS_STEP) * SCORE_AXIS_STEP;
     const maximum = Math.ceil((Math.max(...scores) + 1) / SCORE_AXIS_STEP) * SCORE_AXIS_STEP;
@@ -29,8 +28,10 @@ export function getDayFraction(point: TrendPoint, { firstDayKey, lastDayKey }: D
 /** Places `points`, of which there must be at least one, on a true date axis. */
 export function layOutTrend(points: TrendPoint[], range: DayRange, area: PlotArea) {
     const [minimum, maximum] = getScoreDomain(points);
-    const scaleX = scaleLinear([0, 1], [area.padding, area.width - area.padding]);
-    const scaleY = scaleLinear([minimum, maximum], [area.height - area.padding, area.padding]);
+    const scaleX = (fraction: number) =>
+        interpolate(fraction, [0, 1], [area.padding, area.width - area.padding]);
+    const scaleY = (score: number) =>
+        interpolate(score, [minimum, maximum], [area.height - area.padding, area.padding]);
     const markers = points.map((point) => ({
         dayKey: point.dayKey,
         x: scaleX(getDayFraction(point, range)),
@@ -39,7 +40,6 @@ export function layOutTrend(points: TrendPoint[], range: DayRange, area: PlotAre
 
     return {
         markers,
-        path: line()(markers.map(({ x, y }) => [x, y])) ?? '',
         ticks: [minimum, (minimum + maximum) / 2, maximum].map((score) => ({
             score,
             y: scaleY(score),

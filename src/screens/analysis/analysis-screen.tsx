@@ -69,8 +69,8 @@ function Analysis({ attempt }: { attempt: AttemptDetail }) {
             ) : (
                 <>
                     <SubscoreCard attempt={attempt} techniqueId={techniqueId} />
-                    <MotionCard attempt={attempt} />
                     <TipsCard tips={attempt.feedback} />
+                    <MotionCard attempt={attempt} />
                     <Button
                         label={t('analysis.compare')}
                         icon={GitCompareArrows}

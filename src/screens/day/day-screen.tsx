@@ -7,11 +7,14 @@ import { SessionRow } from '@/components/attempts/session-row';
 import { Button } from '@/components/buttons/button';
 import { Card } from '@/components/layout/card';
 import { Screen } from '@/components/layout/screen';
+import { Separator } from '@/components/layout/separator';
 import { Text } from '@/components/primitives/text';
 import { MessageState } from '@/components/states/message-state';
 import { NotFoundScreen } from '@/components/states/missing-screen';
 import { QueryState } from '@/components/states/query-state';
+import { TechniqueRow } from '@/components/technique/technique-row';
 import type { DayKey } from '@/helpers/day-keys';
+import { openTechnique } from '@/helpers/navigation';
 import type { SessionOverview } from '@/hooks/data-types';
 import { useDaySessions } from '@/hooks/use-history';
 
@@ -33,13 +36,20 @@ function Day({ dayKey }: { dayKey: DayKey }) {
                 </MessageState>
             );
         }
-        return (
-            <Card hasRows>
-                {sessions.map((session) => (
-                    <SessionRow key={session.id} session={session} />
+        return sessions.map((session) => (
+            <Card key={session.id} hasRows>
+                <SessionRow session={session} />
+                {session.techniqueIds.length > 0 && <Separator />}
+                {session.techniqueIds.map((techniqueId) => (
+                    <TechniqueRow
+                        key={techniqueId}
+                        techniqueId={techniqueId}
+                        tileSize={44}
+                        onPress={() => openTechnique(techniqueId)}
+                    />
                 ))}
             </Card>
-        );
+        ));
     }
 
     return (

@@ -14,11 +14,9 @@ import { MessageState } from '@/components/states/message-state';
 import { QueryState } from '@/components/states/query-state';
 import { RowScore } from '@/components/technique/row-score';
 import { TechniqueRow } from '@/components/technique/technique-row';
-import { getTrailingRange } from '@/helpers/day-keys';
 import { joinDetails } from '@/helpers/format';
 import type { ProgressOverviewRow, TrendDayCount } from '@/hooks/data-types';
 import { useProgressOverview } from '@/hooks/use-progress';
-import { useTodayKey } from '@/hooks/use-today-key';
 
 import { TechniqueTrend } from './components/technique-trend';
 
@@ -29,7 +27,6 @@ export function ProgressScreen() {
     const [dayCount, setDayCount] = useState<TrendDayCount>(30);
     const [chosenId, setChosenId] = useState<TechniqueId | null>(null);
     const overview = useProgressOverview(dayCount);
-    const range = getTrailingRange(useTodayKey(), dayCount);
 
     function renderRow(row: ProgressOverviewRow) {
         return (
@@ -43,7 +40,7 @@ export function ProgressScreen() {
                 )}
                 trailing={
                     <HStack gap={3}>
-                        <Sparkline points={row.points} range={range} />
+                        <Sparkline points={row.points} />
                         <RowScore score={row.averageScore} />
                     </HStack>
                 }

@@ -25,7 +25,7 @@ export function SubscoreCard({ attempt, techniqueId }: SubscoreCardProps) {
     }
 
     return (
-        <Card gap={4}>
+        <Card>
             <SubscoreBars subscores={attempt} describeSubscore={describeMeasurement} />
         </Card>
     );

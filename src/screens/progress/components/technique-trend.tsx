@@ -21,7 +21,7 @@ import { formatDifference, NO_VALUE } from '@/helpers/format';
 import type { TechniqueProgress, TrendDayCount } from '@/hooks/data-types';
 import { useTechniqueProgress } from '@/hooks/use-progress';
 
-function DirectionRows({ directions, range }: TechniqueProgress) {
+function DirectionRows({ directions }: Pick<TechniqueProgress, 'directions'>) {
     const { t } = useTranslation('common');
 
     return directions.map(({ direction, attemptCount, points, averageScore }) => (
@@ -32,7 +32,7 @@ function DirectionRows({ directions, range }: TechniqueProgress) {
             leading={<Icon icon={direction === 'clockwise' ? RotateCw : RotateCcw} color="muted" />}
             trailing={
                 <HStack gap={3}>
-                    <Sparkline points={points} range={range} />
+                    <Sparkline points={points} />
                     <RowScore score={averageScore} />
                 </HStack>
             }
@@ -89,7 +89,7 @@ export function TechniqueTrend({ techniqueId, dayCount }: TechniqueTrendProps) {
                 )}
                 {progress.directions.length > 0 && (
                     <VStack>
-                        <DirectionRows {...progress} />
+                        <DirectionRows directions={progress.directions} />
                     </VStack>
                 )}
             </Card>

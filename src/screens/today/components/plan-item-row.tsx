@@ -12,7 +12,7 @@ import { useUpdateTodoItem } from '@/hooks/use-todo-list';
 
 export function PlanItemRow({ item }: { item: TodoItem }) {
     const { t } = useTranslation();
-    const updateItem = useUpdateTodoItem();
+    const { mutate: updateItem } = useUpdateTodoItem();
     const isTargetReached = item.doneAttempts >= item.targetAttempts;
 
     function describeScores() {
@@ -26,7 +26,7 @@ export function PlanItemRow({ item }: { item: TodoItem }) {
 
     function toggleManualDone() {
         playSelectionHaptic();
-        updateItem.mutate({ id: item.id, manualDone: !item.manualDone });
+        updateItem({ id: item.id, manualDone: !item.manualDone });
     }
 
     return (
