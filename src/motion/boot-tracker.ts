@@ -51,7 +51,7 @@ export function createBootTracker(options: BootTrackerOptions): BootTracker {
     const stepTimesMs = createRingBuffer(SLOW_STEP_MS);
     const stepMask = stepTimesMs.length - 1;
     const decimator = createDecimator(buffers);
-    const resampler = createResampler(buffers, handleGridSample);
+    const resampler = createResampler(buffers, decimator.addSample, writeStep);
     const calibrator = createCalibrator(buffers, options.calibration, applyCalibration);
     const initial = options.calibration ?? NO_CALIBRATION;
     let axes = getBootAxes(initial);
@@ -79,9 +79,7 @@ export function createBootTracker(options: BootTrackerOptions): BootTracker {
         restartFilter(rotateToBoot(axes, upAxis), IN_MOTION);
     }
 
-    function handleGridSample(sample: InertialSample, timeMs: number): void {
-        decimator.addSample(sample);
-        if (timeMs % SLOW_STEP_MS !== 0) return;
+    function writeStep(timeMs: number): void {
         decimator.writeStep(timeMs, filter.getQuaternion(), timeMs - frameMs);
         stepTimesMs[(timeMs / SLOW_STEP_MS) & stepMask] = timeMs;
         uncheckedStepMs = timeMs;

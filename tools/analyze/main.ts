@@ -40,6 +40,11 @@ function printAttempts(files: string[], options: AnalyzeOptions): void {
     }
 }
 
+// A reader such as `head` may close the pipe early, which is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') throw error;
+});
+
 program
     .name('npm run -s analyze --')
     .description(

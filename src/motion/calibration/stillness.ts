@@ -5,8 +5,8 @@ import { addScaled, getAccelMg, getGyroDps, getLength, scaleVector } from './vec
 const MAX_ROTATION_DPS = 12;
 /** A larger mean is a slow curve, not a bias. */
 const MAX_BIAS_DPS = 6;
-/** Above sensor noise, below the vibration of a gliding blade and a change of tilt of 5°. */
-const MAX_FORCE_DEVIATION_MG = 80;
+/** Four times the noise of a poor accelerometer, and a change of tilt of 7°. */
+const MAX_FORCE_DEVIATION_MG = 120;
 /** Rejects a sensor that reads zeros or is accelerating steadily. */
 const MAX_GRAVITY_ERROR_MG = 150;
 

@@ -33,12 +33,14 @@ export interface Uncertainty {
     biasDps: number;
 }
 
+/** The first two rows of the boot-to-world matrix, named by row and column. */
+export type HorizontalRotation = Record<'xx' | 'xy' | 'xz' | 'yx' | 'yy' | 'yz', number>;
+
 export interface ErrorFilter {
     /** The estimated errors since the last `predict`, for the caller to subtract. */
     readonly errors: Float64Array;
-    /** `rotation` holds the first two rows of the boot-to-world matrix. */
-    predict(stepS: number, rotation: Float64Array, tiltVarianceRad2: number): void;
-    /** Observes that the velocity along the unit vector (x, y) is zero, with `varianceM2s2`. */
+    predict(stepS: number, rotation: HorizontalRotation, tiltVarianceRad2: number): void;
+    /** Observes a velocity error of `integratedMps` along the unit vector (x, y). */
     observe(x: number, y: number, integratedMps: number, varianceM2s2: number): void;
 }
 
@@ -54,11 +56,11 @@ export function createErrorFilter(initial: Uncertainty): ErrorFilter {
     }
 
     /** Multiplies the covariance by the transition matrix: from the left, or from the right. */
-    function applyTransition(stepS: number, rotation: Float64Array, isLeft: boolean): void {
+    function applyTransition(stepS: number, rotation: HorizontalRotation, isLeft: boolean): void {
         const stride = isLeft ? STATE_COUNT : 1;
         const lineStride = isLeft ? 1 : STATE_COUNT;
         const leakMps = GRAVITY_MPS2 * stepS;
-        const [xx, xy, xz, yx, yy, yz] = rotation;
+        const { xx, xy, xz, yx, yy, yz } = rotation;
         for (let line = 0; line < STATE_COUNT * lineStride; line += lineStride) {
             const tiltX = line + TILT_X * stride;
             const tiltY = line + TILT_Y * stride;
@@ -72,7 +74,7 @@ export function createErrorFilter(initial: Uncertainty): ErrorFilter {
         }
     }
 
-    function predict(stepS: number, rotation: Float64Array, tiltVarianceRad2: number): void {
+    function predict(stepS: number, rotation: HorizontalRotation, tiltVarianceRad2: number): void {
         errors.fill(0);
         applyTransition(stepS, rotation, true);
         applyTransition(stepS, rotation, false);

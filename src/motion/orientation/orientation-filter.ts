@@ -9,17 +9,19 @@ import {
     TILT_Y,
     VELOCITY_X,
     VELOCITY_Y,
+    type HorizontalRotation,
     type Uncertainty,
 } from './error-filter';
 
-/** The errors grow slowly, so correcting at 5 Hz is as accurate as on every frame. */
-const CORRECTION_INTERVAL_MS = 200;
+/** The errors grow slowly, so correcting three times a second is enough. */
+const CORRECTION_INTERVAL_MS = 300;
 /** Speed across the blade that mounting twist and body sway leave on a clean edge. */
 const ACROSS_SPEED_MPS = 0.25;
 /** At this angular rate the boot is as likely to be turning or off the ice as on an edge. */
 const FREE_FOOT_RATE_RADPS = 100 * RADIANS_PER_DEGREE;
-/** Far above any speed, because successive observations of one glide are not independent. */
-const ALONG_SPEED_MPS = 60;
+/** Along the blade any speed is plausible up to this, and only the excess is an error. */
+const MAX_ALONG_SPEED_MPS = 7;
+const EXCESS_SPEED_MPS = 2;
 /** Random walk of the tilt per √s: gyroscope noise, and a share of the rate for scale errors. */
 const GYRO_NOISE_RAD = 0.03 * RADIANS_PER_DEGREE;
 const GYRO_SCALE_ERROR = 0.0025;
@@ -68,7 +70,7 @@ export function createOrientationFilter(
     uncertainty: Uncertainty,
 ): OrientationFilter {
     const errorFilter = createErrorFilter(uncertainty);
-    const rotation = new Float64Array(6);
+    const rotation: HorizontalRotation = { xx: 1, xy: 0, xz: 0, yx: 0, yy: 1, yz: 0 };
     const quaternion: Quaternion = { w: 1, x: 0, y: 0, z: 0 };
     // The shortest rotation from `upAxis` to the world's z axis; EPSILON defines it upside down.
     let w = 1 + upAxis[2];
@@ -112,23 +114,25 @@ export function createOrientationFilter(
     }
 
     function writeRotationRows(): void {
-        rotation[0] = 1 - 2 * (y * y + z * z);
-        rotation[1] = 2 * (x * y - w * z);
-        rotation[2] = 2 * (x * z + w * y);
-        rotation[3] = 2 * (x * y + w * z);
-        rotation[4] = 1 - 2 * (x * x + z * z);
-        rotation[5] = 2 * (y * z - w * x);
+        rotation.xx = 1 - 2 * (y * y + z * z);
+        rotation.xy = 2 * (x * y - w * z);
+        rotation.xz = 2 * (x * z + w * y);
+        rotation.yx = 2 * (x * y + w * z);
+        rotation.yy = 1 - 2 * (x * x + z * z);
+        rotation.yz = 2 * (y * z - w * x);
     }
 
     function observeVelocity(meanSquaredRate: number): void {
-        const acrossRad = Math.atan2(rotation[4], rotation[1]);
+        const acrossRad = Math.atan2(rotation.yy, rotation.xy);
         const acrossX = Math.cos(acrossRad);
         const acrossY = Math.sin(acrossRad);
         const acrossMps = (acrossX * velocityX + acrossY * velocityY) * MPS_PER_G_MS;
         const alongMps = (acrossY * velocityX - acrossX * velocityY) * MPS_PER_G_MS;
         const looseness = 1 + meanSquaredRate / FREE_FOOT_RATE_RADPS ** 2;
         errorFilter.observe(acrossX, acrossY, acrossMps, looseness * ACROSS_SPEED_MPS ** 2);
-        errorFilter.observe(acrossY, -acrossX, alongMps, ALONG_SPEED_MPS ** 2);
+        if (Math.abs(alongMps) <= MAX_ALONG_SPEED_MPS) return;
+        const excessMps = alongMps - Math.sign(alongMps) * MAX_ALONG_SPEED_MPS;
+        errorFilter.observe(acrossY, -acrossX, excessMps, EXCESS_SPEED_MPS ** 2);
     }
 
     function correctErrors(): void {

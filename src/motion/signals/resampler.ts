@@ -16,11 +16,13 @@ export function createInertialSample(): InertialSample {
 
 /**
  * Writes samples to the nearest point of the time grid, which keeps one-sample impacts at their
- * height, and interpolates the points that lost frames leave empty.
+ * height, and interpolates the points that lost frames leave empty. `onStep` follows the
+ * last sample of each slow step.
  */
 export function createResampler(
     buffers: BootBuffers,
-    onSample: (sample: InertialSample, timeMs: number) => void,
+    onSample: (sample: InertialSample) => void,
+    onStep: (timeMs: number) => void,
 ): Resampler {
     const { accelXG, accelYG, accelZG, gyroXDps, gyroYDps, gyroZDps } = buffers;
     const indexMask = accelXG.length - 1;
@@ -36,7 +38,8 @@ export function createResampler(
         gyroXDps[ringIndex] = sample.gyroXDps;
         gyroYDps[ringIndex] = sample.gyroYDps;
         gyroZDps[ringIndex] = sample.gyroZDps;
-        onSample(sample, nextIndex * FAST_STEP_MS);
+        onSample(sample);
+        if (nextIndex % SAMPLES_PER_STEP === 0) onStep(nextIndex * FAST_STEP_MS);
         nextIndex++;
     }
 

@@ -49,11 +49,13 @@ function isCurving(rateDps: number): boolean {
 /** The skating boot and its yaw rate if the block is a curve on one foot, as far as can be seen. */
 function readBlock(signals: MotionSignals, startMs: number, endMs: number): Hold | null {
     const { boots } = signals;
+    const ratesDps = boots.map((boot) => getMean(boot.yawRateDps, startMs, endMs));
+    if (!ratesDps.some(isCurving)) return null;
     const liftBalance = boots.length === 2 ? getLiftBalance(signals, startMs, endMs) : 1;
     if (Math.abs(liftBalance) < MIN_BLOCK_LIFT_EVIDENCE) return null;
-    const boot = boots[liftBalance > 0 ? 0 : 1];
-    const rateDps = getMean(boot.yawRateDps, startMs, endMs);
-    return isCurving(rateDps) ? { boot, startMs, endMs, rateDps } : null;
+    const index = liftBalance > 0 ? 0 : 1;
+    const rateDps = ratesDps[index];
+    return isCurving(rateDps) ? { boot: boots[index], startMs, endMs, rateDps } : null;
 }
 
 function continuesHold(hold: Hold, block: Hold): boolean {
