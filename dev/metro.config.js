@@ -1,11 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
+const { createNestedMetroConfig } = require('../config/metro');
 
-const config = getDefaultConfig(__dirname);
-
-config.watchFolders = [path.dirname(__dirname)];
-config.resolver.sourceExts.push('sql');
-// The browser preview loads SQLite as WebAssembly.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createNestedMetroConfig(__dirname);
