@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-export type DevClock = ReturnType<typeof createDevClock>;
-
 /** The system clock plus an offset. Timers are not affected, as after a suspension. */
 export function createDevClock() {
     const store = createStore(() => ({ offsetMs: 0 }));

@@ -10,6 +10,7 @@ import { addTodoItems } from '@/repositories/todo-edits';
 import { openTodoList } from '@/repositories/todo-list';
 
 import { detectElements } from '../../tools/analyze/detect-elements';
+import { createStandstillRows } from '../sensors/frame-stream';
 import { createPracticeRows } from '../skater/practice-attempts';
 import { type DemoDay, drawDemoForm, planDemoDays } from './demo-plan';
 
@@ -17,6 +18,8 @@ const MINUTE_MS = 60_000;
 /** 17:00. */
 const SESSION_START_MS = 17 * 60 * MINUTE_MS;
 const ATTEMPT_INTERVAL_MS = 2.5 * MINUTE_MS;
+/** Calibrates the pipeline before each attempt, which starts at time 0. */
+const STANDSTILL_ROWS = createStandstillRows(2_000, -2_000);
 
 /** Commits cost more than the simulation, and an interrupted day must leave no open session. */
 function runInOneTransaction(database: Database, task: (transaction: Database) => Promise<void>) {
@@ -35,7 +38,7 @@ async function saveDemoSession(database: Database, day: DemoDay, direction: Dire
             const seed = Math.round(day.progress * 1e8) + activeMs;
             const form = drawDemoForm(day.progress, seed);
             const rows = createPracticeRows({ techniqueId, seed, direction, ...form });
-            for (const detected of detectElements(rows)) {
+            for (const detected of detectElements([...STANDSTILL_ROWS, ...rows])) {
                 const element = {
                     ...detected,
                     startMs: startedAtMs + activeMs + detected.startMs,

@@ -20,8 +20,14 @@ const RESTARTS = [
 ];
 
 export function AppControls({ devPlatform, onClose }: ControlsProps) {
-    const { clock, foregroundServiceStore } = devPlatform;
+    const { clock, link, foregroundServiceStore } = devPlatform;
     const { isRunning } = useStore(foregroundServiceStore);
+
+    /** Dropping the connections keeps a frame from arriving before the app has seen the gap. */
+    function skipRetryWindow() {
+        clock.advance(CLOCK_STEP_S * 1000);
+        link.dropConnections();
+    }
 
     function restartAfterDays(dayCount: number) {
         const now = dayjs(clock.getTimeMs());
@@ -37,7 +43,7 @@ export function AppControls({ devPlatform, onClose }: ControlsProps) {
                 controls={[
                     {
                         label: `Advance ${CLOCK_STEP_S} s`,
-                        run: () => clock.advance(CLOCK_STEP_S * 1000),
+                        run: skipRetryWindow,
                     },
                     ...RESTARTS.map(({ label, dayCount }) => ({
                         label,

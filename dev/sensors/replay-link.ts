@@ -100,15 +100,16 @@ export function createReplayLink({ clock }: { clock: Clock }) {
         const attempt = Symbol('connection attempt');
         const deadlineMs = clock.getTimeMs() + timeoutMs;
         connectionAttempts.set(foot, attempt);
-        do {
+        for (;;) {
             await waitForDelay(CONNECT_DURATION_MS);
             const isRefused = !isRadioOn() || conditions.getState().refusesConnections;
-            if (isRefused || connectionAttempts.get(foot) !== attempt) break;
+            const isCancelled = connectionAttempts.get(foot) !== attempt;
+            if (isRefused || isCancelled || clock.getTimeMs() >= deadlineMs) break;
             if (isInRange(foot)) {
                 setConnected(foot, true);
                 return { firmware: FIRMWARE, suggestedFoot: foot };
             }
-        } while (clock.getTimeMs() < deadlineMs);
+        }
         throw new Error(`The ${foot} replay sensor did not connect (timeoutMs ${timeoutMs})`);
     }
 
@@ -155,6 +156,7 @@ export function createReplayLink({ clock }: { clock: Clock }) {
         stall: transmitter.stall,
         /** Loses the frames for `durationMs`, without a `disconnected` event. */
         goSilent: transmitter.goSilent,
+        endSilence: transmitter.endSilence,
         setFaults: (faults: Partial<LinkFaults>) => conditions.setState(faults),
         setBluetoothStatus(status: BluetoothStatus): void {
             conditions.setState({ bluetoothStatus: status });
@@ -167,10 +169,12 @@ export function createReplayLink({ clock }: { clock: Clock }) {
             }));
             dropConnection(foot);
         },
+        /** Disconnects both sensors and leaves them in range. */
+        dropConnections: () => FEET.forEach(dropConnection),
         /** Brings dropped sensors back in range and ends a silence. */
         restoreSensors(): void {
             conditions.setState({ droppedFeet: [] });
-            transmitter.goSilent(0);
+            transmitter.endSilence();
         },
     };
 }

@@ -67,6 +67,9 @@ export function createReplayTransmitter(options: TransmitterOptions) {
         goSilent(durationMs: number): void {
             silenceEndMs = clock.getTimeMs() + durationMs;
         },
+        endSilence(): void {
+            silenceEndMs = 0;
+        },
         stall(durationMs: number): void {
             stallEndMs = clock.getTimeMs() + durationMs;
         },

@@ -1,4 +1,5 @@
 import { createMotionPipeline } from '@/motion/pipeline';
+import { waitForDelay } from '@/services/platform/promises';
 
 import {
     advanceTime,
@@ -19,7 +20,9 @@ const REPLAY_TIME_MS = 25_000;
 async function replayInSession() {
     const harness = await startRunningSession({ createPipeline: createMotionPipeline });
     await advanceTime(3_000);
-    void replayRecording(ROWS, harness.link, harness.sensors.actions.swapFeet);
+    // A slow database must not cost the start of the recording.
+    const swapFeetSlowly = () => waitForDelay(1_200).then(harness.sensors.actions.swapFeet);
+    void replayRecording(ROWS, harness.link, swapFeetSlowly);
     await advanceTime(REPLAY_TIME_MS);
     return harness;
 }

@@ -2,8 +2,8 @@ import type { RecordingRow } from '../../tools/csv/recording';
 import { createStandstillRows } from '../sensors/frame-stream';
 import type { ReplayLink } from '../sensors/replay-link';
 
-/** Time for two database writes, and less than the 2 s of silence that raise the banner. */
-const GAP_MS = 1_500;
+/** Keeps the standstill from following the recording's last frame directly. */
+const GAP_MS = 400;
 /** Lets the session calibrate again before the next movement. */
 const STANDSTILL_MS = 2_500;
 
@@ -13,18 +13,23 @@ const STANDSTILL_MS = 2_500;
  */
 export async function replayRecording(
     rows: RecordingRow[],
-    link: Pick<ReplayLink, 'play' | 'stopPlayback'>,
+    link: ReplayLink,
     swapFeet: () => Promise<void>,
 ): Promise<void> {
-    link.stopPlayback();
-    const gapStarts = [link.play([], GAP_MS), link.play(rows, GAP_MS)];
-    void link.play(createStandstillRows(STANDSTILL_MS));
-
-    for (const gapStart of gapStarts) {
-        await gapStart;
-        // Moving a sensor clears its calibration and restarts the pipeline; moving it back
-        // restores the assignment.
-        await swapFeet();
-        await swapFeet();
+    async function playOnNewPipeline(playedRows: RecordingRow[], gapMs: number) {
+        link.goSilent(Infinity);
+        try {
+            // Moving a sensor clears its calibration and restarts the pipeline; moving it back
+            // restores the assignment.
+            await swapFeet();
+            await swapFeet();
+        } finally {
+            link.endSilence();
+        }
+        link.stopPlayback();
+        await link.play(playedRows, gapMs);
     }
+
+    await playOnNewPipeline(rows, GAP_MS);
+    await playOnNewPipeline(createStandstillRows(STANDSTILL_MS), 0);
 }

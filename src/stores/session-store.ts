@@ -28,8 +28,6 @@ interface SessionStoreState {
     pickedItemId: string | null;
 }
 
-export type SessionStore = StoreApi<SessionStoreState>;
-
-export function createSessionStore(): SessionStore {
+export function createSessionStore(): StoreApi<SessionStoreState> {
     return createStore<SessionStoreState>(() => ({ liveSession: null, pickedItemId: null }));
 }

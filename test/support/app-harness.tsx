@@ -9,12 +9,16 @@ import { startAppServices } from '@/services/app-services';
 import { createDevPlatform } from '../../dev/dev-platform';
 import { resetDatabases } from './expo-sqlite';
 import { resetStores } from './mmkv';
-import { advanceTime, pairSensors } from './session-harness';
+import {
+    advanceTime,
+    createFeedbackPlayerStub as mockCreateFeedbackPlayer,
+    pairSensors,
+} from './session-harness';
 
 jest.mock('expo-sqlite', () => jest.requireActual('./expo-sqlite'));
 jest.mock('react-native-mmkv', () => jest.requireActual('./mmkv'));
 jest.mock('@/services/feedback/feedback-player', () => ({
-    createFeedbackPlayer: jest.requireActual('./session-harness').createFeedbackPlayerStub,
+    createFeedbackPlayer: () => mockCreateFeedbackPlayer(),
 }));
 
 /** The app's own services with both replay sensors paired, and providers for `renderHook`. */

@@ -164,6 +164,10 @@ describe('failed writes', () => {
         expect(applySteps(CHECKING_SENSORS, ['saveFailed', 0]).pauseReason).toBe('saveFailed');
     });
 
+    test('they keep the active time up to the failure', () => {
+        expect(getActiveMs(applySteps(RUNNING, ['saveFailed', 900]), 5_000)).toBe(900);
+    });
+
     test('reconnect does not leave their pause', () => {
         const state = applySteps(RUNNING, ['saveFailed', 0], ['reconnect', 0]);
 

@@ -147,6 +147,8 @@ function reduceRunning(state: SessionState, event: SessionEvent, context: Sessio
             return checkSensors(state, context);
         case 'pause':
             return pause(recordActivity(state, context.nowMs), 'skater');
+        case 'saveFailed':
+            return pause(recordActivity(state, context.nowMs), 'saveFailed');
         default:
             return state;
     }
@@ -164,6 +166,8 @@ function reducePaused(state: SessionState, event: SessionEvent, context: Session
             return resolveSensorCheck(state, context);
         case 'pause':
             return { ...state, isAwaitingSensors: false };
+        case 'saveFailed':
+            return pause(state, 'saveFailed');
         default:
             return state;
     }
@@ -186,8 +190,6 @@ export function reduceSession(
         case 'elementDetected':
             // The skater is under way, so the request to stand still is withdrawn.
             return { ...state, uncalibratedFeet: [] };
-        case 'saveFailed':
-            return pause(state, 'saveFailed');
         default:
             return state.pauseReason === null
                 ? reduceRunning(state, event, context)

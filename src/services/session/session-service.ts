@@ -9,8 +9,6 @@ import { loadOpenSession, saveCheckpoint } from './session-records';
 import { getActiveMs, type SessionState, startSession } from './session-reducer';
 import { createSessionRunner, type SessionDependencies } from './session-runner';
 
-export type SessionService = Awaited<ReturnType<typeof startSessionService>>;
-
 /** The commands of a session. Resolves once a session that was left open has been recovered. */
 export async function startSessionService(dependencies: SessionDependencies) {
     const { database, clock, sensors } = dependencies;
