@@ -13,13 +13,22 @@ const TRANSPILED_PACKAGES = [
     'three',
 ];
 
+/** As in the app, the React Compiler memoizes our components and hooks. It skips their tests. */
+const COMPILED_SOURCE_PATTERN = '^(?!.*(/node_modules/|\\.test\\.)).*/src/.*\\.tsx?$';
+
 function createSharedOptions(platform) {
-    const babelTransformer = [
+    const caller = { name: 'metro', bundler: 'jest', platform };
+    const babelTransformer = ['babel-jest', { caller }];
+    const compilingTransformer = [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform } },
+        { caller: { ...caller, supportsReactCompiler: true } },
     ];
     return {
-        transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
+        transform: {
+            [COMPILED_SOURCE_PATTERN]: compilingTransformer,
+            '\\.[jt]sx?$': babelTransformer,
+            '\\.mjs$': babelTransformer,
+        },
         transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
         moduleNameMapper: {
             '^@/(.*)$': '<rootDir>/src/$1',

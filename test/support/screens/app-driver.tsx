@@ -2,6 +2,7 @@ import './native-mocks';
 
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { readFileSync } from 'node:fs';
+import { Profiler } from 'react';
 
 import { openDatabase } from '@/db/expo-database';
 import { updateProfile } from '@/repositories/profile';
@@ -30,6 +31,7 @@ const EMISSION_DELAY_MS = 4000;
 
 let devPlatform;
 let runningServices = null;
+let commitCount = 0;
 
 jest.setTimeout(COLD_START_TIMEOUT_MS);
 
@@ -70,7 +72,11 @@ async function startServices() {
 }
 
 function Providers({ children }) {
-    return <AppProviders getServices={startServices}>{children}</AppProviders>;
+    return (
+        <Profiler id="app" onRender={() => commitCount++}>
+            <AppProviders getServices={startServices}>{children}</AppProviders>
+        </Profiler>
+    );
 }
 
 export async function launchApp(initialUrl = '/') {
@@ -137,6 +143,13 @@ export async function skateTechnique(techniqueId, options) {
     const rows = createTechniqueRows(techniqueId, options);
     void getLink().play(rows);
     await waitForPlayback(rows);
+}
+
+/** The number of React commits, anywhere in the app, while `task` runs. */
+export async function countCommits(task) {
+    const initialCount = commitCount;
+    await task();
+    return commitCount - initialCount;
 }
 
 export async function openLatestAttempt() {
