@@ -47,6 +47,7 @@ export function Sheet({ title, description, onClose, isPersistent = false, child
                 {...props}
                 accessible={false}
                 accessibilityRole="none"
+                accessibilityLabel={null}
                 opacity={0.6}
                 appearsOnIndex={0}
                 disappearsOnIndex={-1}
@@ -61,6 +62,7 @@ export function Sheet({ title, description, onClose, isPersistent = false, child
             // An accessible container would hide its controls from VoiceOver.
             accessible={false}
             accessibilityRole="none"
+            accessibilityLabel={null}
             stackBehavior="push"
             keyboardBlurBehavior="restore"
             topInset={runtime.insets.top + theme.space(6)}
