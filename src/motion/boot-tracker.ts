@@ -30,7 +30,7 @@ export interface BootTrackerOptions {
     onStep?: (timeMs: number) => void;
 }
 
-export interface BootTracker {
+interface BootTracker {
     readonly buffers: BootBuffers;
     /** `timeMs` is positive and increases, except after a gap. */
     pushFrame(frame: SensorFrame, timeMs: number, isAfterGap: boolean): void;

@@ -14,7 +14,7 @@ const ROLL_OFFSET_BYTES = 2;
 const UNITS_PER_DPS = 5;
 const UNITS_PER_DEG = 100;
 
-export interface TracePoint {
+interface TracePoint {
     /** From the element's start. */
     timeMs: number;
     /** Rate of rotation about the vertical, positive counter-clockwise. */

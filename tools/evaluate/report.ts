@@ -34,7 +34,7 @@ export function formatReport(title: string, rows: ReportRow[]): string {
     return `${formatTable([[title, 'Measured', 'Target', ''], ...lines])}\n`;
 }
 
-export function formatShare(count: number, total: number): string {
+function formatShare(count: number, total: number): string {
     return `${((100 * count) / total).toFixed(1)}% (${count}/${total})`;
 }
 

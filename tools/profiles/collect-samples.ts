@@ -18,7 +18,7 @@ const FAULT_INTERVAL = 4;
 /** Every fifth has no vibration or impact, so that no profile depends on them. */
 const IDEAL_SENSOR_INTERVAL = 5;
 
-export type SamplesBySensorSet = Record<SensorSet, Quantities[]>;
+type SamplesBySensorSet = Record<SensorSet, Quantities[]>;
 
 function simulateTrainingRecording({ id }: Technique, index: number): SimulatedRecording {
     const { faultIds } = getChoreography(id);

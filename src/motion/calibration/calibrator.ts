@@ -17,7 +17,7 @@ const MAX_SKATING_RATE_DPS = 150;
 
 export type CalibrationSource = 'stillness' | 'skating';
 
-export interface Calibrator {
+interface Calibrator {
     pushFrame(frame: SensorFrame, timeMs: number): void;
     /** Checks the up axis against the slow sample that `buffers` holds for `timeMs`. */
     pushStep(timeMs: number): void;

@@ -12,7 +12,7 @@ const SUPPORT_COSINE = Math.cos(6 * RADIANS_PER_DEGREE);
 const CONFIRMING_SUPPORT_RATIO = 0.7;
 const REFUTING_SUPPORT_RATIO = 0.15;
 
-export type ForceAxisVerdict =
+type ForceAxisVerdict =
     { kind: 'confirmed' } | { kind: 'undecided' } | { kind: 'refuted'; forceAxis: Vector3 };
 
 function listSupport(directions: Vector3[], axis: Vector3): Vector3[] {

@@ -4,7 +4,7 @@ import type { SensorFrame, Vector3 } from '../types';
 import type { BootAxes } from './mounting';
 
 /** Returns one reused sample, valid until the next call. */
-export type FrameConverter = (frame: SensorFrame) => InertialSample;
+type FrameConverter = (frame: SensorFrame) => InertialSample;
 
 /** Removes the gyroscope bias from frames and rotates them to `axes`. */
 export function createFrameConverter(axes: BootAxes, gyroBiasDps: Vector3): FrameConverter {

@@ -22,7 +22,7 @@ const MAX_YAW_SHARE = 0.5;
 /** The accelerometer must confirm this share of the tilt that the gyroscope integrated. */
 const MIN_CONFIRMED_SHARE = 0.5;
 
-export interface ToeLiftDetector {
+interface ToeLiftDetector {
     pushFrame(frame: SensorFrame): void;
 }
 

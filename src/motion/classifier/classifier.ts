@@ -25,7 +25,7 @@ export interface Classification {
     confidence: number;
 }
 
-export interface Classifier {
+interface Classifier {
     getConfidences(features: ElementFeatures): Confidences;
     classify(features: ElementFeatures): Classification;
 }

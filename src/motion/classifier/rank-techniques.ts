@@ -15,7 +15,7 @@ const NEAREST_FAMILIES: Record<Family, Family[]> = {
     jump: ['jump', 'turn', 'spin', 'stop', 'glide', 'set'],
 };
 
-export interface RankedTechnique {
+interface RankedTechnique {
     techniqueId: TechniqueId;
     confidence: number;
 }

@@ -10,7 +10,7 @@ const ABSENT_FEATURE_DEVIATION = 2;
 const HALF_TYPICAL_DEVIATION = 2;
 const TYPICALITY_STEEPNESS = 7;
 
-export interface StyleFit {
+interface StyleFit {
     /** Negative log likelihood, up to a constant that all styles share. */
     cost: number;
     /** Near 1 for a movement within the style's spread, near 0 for one unlike it. */

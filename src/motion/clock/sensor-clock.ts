@@ -16,13 +16,9 @@ const TIMESTAMP_RANGE_MS = 2 ** 32;
 const HALF_TIMESTAMP_RANGE_MS = 2 ** 31;
 
 /** `timeMs` is the frame's sampling time on the arrival clock. */
-export type AlignedFrameListener = (
-    frame: SensorFrame,
-    timeMs: number,
-    isAfterGap: boolean,
-) => void;
+type AlignedFrameListener = (frame: SensorFrame, timeMs: number, isAfterGap: boolean) => void;
 
-export interface SensorClock {
+interface SensorClock {
     pushFrame(frame: SensorFrame, arrivalMs: number): void;
     /** Releases frames that wait for confirmation. */
     flush(): void;

@@ -22,12 +22,12 @@ export interface Contender {
     isRecognized: boolean;
 }
 
-export interface ArbiterOptions<Item extends Contender> {
+interface ArbiterOptions<Item extends Contender> {
     getPendingStartMs(family: Family): number | null;
     onAccept(item: Item): void;
 }
 
-export interface Arbiter<Item extends Contender> {
+interface Arbiter<Item extends Contender> {
     submit(item: Item): void;
     /** Decides the items that no later element can replace. */
     update(nowMs: number): void;
@@ -45,10 +45,6 @@ function getReachMs(family: Family, lower: Family): number {
     return isRotational(family) && (lower === 'turn' || lower === 'glide') ? LINK_MS : 0;
 }
 
-function getOverlapMs(a: ElementSpan, b: ElementSpan): number {
-    return Math.min(a.coreEndMs, b.coreEndMs) - Math.max(a.coreStartMs, b.coreStartMs);
-}
-
 /** An unrecognized stop or turn is more likely a side effect of the recognized element. */
 function outranks(a: Contender, b: Contender): boolean {
     const isComparable = a.isRecognized === b.isRecognized;
@@ -58,9 +54,17 @@ function outranks(a: Contender, b: Contender): boolean {
 
 function absorbs(winner: Contender, item: Contender): boolean {
     if (winner.family === item.family || !outranks(winner, item)) return false;
-    const overlapMs = getOverlapMs(winner.span, item.span);
-    if (item.family !== 'set') return overlapMs > -getReachMs(winner.family, item.family);
-    return overlapMs > MAX_SET_OVERLAP_RATIO * (item.span.coreEndMs - item.span.coreStartMs);
+    const { coreStartMs, coreEndMs } = item.span;
+    if (item.family === 'set') {
+        const overlapMs =
+            Math.min(coreEndMs, winner.span.coreEndMs) -
+            Math.max(coreStartMs, winner.span.coreStartMs);
+        return overlapMs > MAX_SET_OVERLAP_RATIO * (coreEndMs - coreStartMs);
+    }
+    const reachMs = getReachMs(winner.family, item.family);
+    // An exit follows the held landing, not the instant of landing.
+    const winnerEndMs = reachMs === LINK_MS ? winner.span.endMs : winner.span.coreEndMs;
+    return coreEndMs > winner.span.coreStartMs - reachMs && coreStartMs < winnerEndMs + reachMs;
 }
 
 /** Keeps one element for each movement that the detectors of several families report. */

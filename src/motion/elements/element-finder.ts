@@ -16,7 +16,7 @@ import { isWalking } from './walking';
 /** An element on the signals' time grid, before it is placed on the arrival clock. */
 export type FoundElement = Omit<DetectedElement, 'emittedAtMs'>;
 
-export interface ElementFinderOptions {
+interface ElementFinderOptions {
     /** The boots that have a sensor throughout this run. */
     buffers: Partial<Record<Foot, BootBuffers>>;
     startMs: number;

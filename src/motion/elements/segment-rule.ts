@@ -7,7 +7,7 @@ const OPEN_AFTER_MS = 150;
 const CLOSE_RATE_DPS = 30;
 const CLOSE_AFTER_MS = 300;
 
-export interface SegmentRule {
+interface SegmentRule {
     /** Takes the faster boot's rate over one slow step; returns whether a segment is open. */
     update(rotationDps: number): boolean;
 }

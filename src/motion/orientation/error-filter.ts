@@ -36,7 +36,7 @@ export interface Uncertainty {
 /** The first two rows of the boot-to-world matrix, named by row and column. */
 export type HorizontalRotation = Record<'xx' | 'xy' | 'xz' | 'yx' | 'yy' | 'yz', number>;
 
-export interface ErrorFilter {
+interface ErrorFilter {
     /** The estimated errors since the last `predict`, for the caller to subtract. */
     readonly errors: Float64Array;
     predict(stepS: number, rotation: HorizontalRotation, tiltVarianceRad2: number): void;

@@ -47,7 +47,7 @@ export interface Quaternion {
     z: number;
 }
 
-export interface OrientationFilter {
+interface OrientationFilter {
     update(sample: InertialSample, stepMs: number): void;
     /** Returns one reused object, valid until the next call. */
     getQuaternion(): Quaternion;

@@ -7,7 +7,7 @@ import { DEGREES_PER_RADIAN } from '../units';
 import type { BootBuffers } from './motion-signals';
 import { SAMPLES_PER_STEP, SLOW_STEP_MS } from './signal';
 
-export interface Decimator {
+interface Decimator {
     addSample(sample: InertialSample): void;
     /** Writes the samples added since the last call as the slow sample for `timeMs`. */
     writeStep(timeMs: number, orientation: Quaternion, orientationAgeMs: number): void;

@@ -4,7 +4,7 @@ import { FAST_STEP_MS, SAMPLES_PER_STEP, SLOW_STEP_MS } from './signal';
 
 const CHANNELS = ['accelXG', 'accelYG', 'accelZG', 'gyroXDps', 'gyroYDps', 'gyroZDps'] as const;
 
-export interface Resampler {
+interface Resampler {
     pushSample(sample: InertialSample, timeMs: number): void;
     /** Continues after a gap, at `timeMs`, without interpolating across it. */
     restart(timeMs: number): void;

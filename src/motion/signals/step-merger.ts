@@ -5,13 +5,13 @@ import { HISTORY_MS, SLOW_STEP_MS } from './signal';
 /** A sensor that delivers nothing for this long has dropped out; shorter stalls end in a burst. */
 const SENSOR_TIMEOUT_MS = 3500;
 
-export interface StepMergerOptions {
+interface StepMergerOptions {
     hasStep(foot: Foot, timeMs: number): boolean;
     /** Called for each slow step in order, with the boots that have a sample for it. */
     onStep(timeMs: number, hasLeft: boolean, hasRight: boolean): void;
 }
 
-export interface StepMerger {
+interface StepMerger {
     /** Makes the other foot wait for `foot`, whose first step is about to be written. */
     expectFoot(foot: Foot): void;
     /** Records that `foot` has samples up to `timeMs`, and releases the steps that are complete. */
