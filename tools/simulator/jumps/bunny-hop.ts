@@ -9,13 +9,13 @@ import { chainLeg, getFreeLeg } from './leg-positions';
 const MIN_FLIGHT_S = 0.1;
 
 function buildTakeoff({ vary, faultId }: ChoreographyContext, extension: number): Phase[] {
-    const holdS = vary.between(0.5, 1) * (faultId === 'rushed_entry' ? RUSHED_ENTRY_SCALE : 1);
+    const holdS = vary.between(0.55, 1) * (faultId === 'rushed_entry' ? RUSHED_ENTRY_SCALE : 1);
     const bentHipHeightM = vary.byLevel([0.83, 0.89], [0.76, 0.84]);
     return [
-        { name: 'takeoff_edge', durationS: 0.5 * holdS, edges: ['LF'] },
+        { name: 'takeoff_edge', durationS: 0.2 * holdS, edges: ['LF'] },
         {
             name: 'knee_bend',
-            durationS: 0.5 * holdS,
+            durationS: 0.8 * holdS,
             edges: ['LF'],
             hipHeightM: bentHipHeightM,
             right: getFreeLeg('behind', 0.75 * extension),
@@ -100,7 +100,7 @@ function buildBunnyHop(context: ChoreographyContext): Movement {
         entryTravel: 'forward',
         entrySpeedMps: vary.byLevel([1, 2], [3, 4]),
         phases: [
-            ...FORWARD_PUSH.build({ extension, curveDps: 0 }, vary),
+            ...FORWARD_PUSH.build({ extension, curveDps: 0, tempo: 1 }, vary),
             ...markElement({ revolutionCount: 0 }, [
                 ...buildTakeoff(context, extension),
                 ...buildHop(context, extension),

@@ -1,5 +1,5 @@
 /** The approaches to a jump. Each ends as the skater arrives on the take-off edge. */
-import { type Foot, getOtherFoot } from '@/catalog/terms';
+import { getOtherFoot } from '@/catalog/terms';
 
 import type { Travel } from '../choreography';
 import type { EdgeCode, Phase } from '../model/phase';
@@ -13,8 +13,9 @@ import {
 } from '../techniques/turn-phases';
 import type { JumpStyle } from './jump-style';
 import { chainLeg, getFreeLeg } from './leg-positions';
+import { getEdgeFoot } from './takeoff-phases';
 
-type EntryStyle = Pick<JumpStyle, 'curveDps' | 'extension'>;
+type EntryStyle = Pick<JumpStyle, 'curveDps' | 'extension' | 'tempo'>;
 
 export interface Entry {
     name: string;
@@ -26,13 +27,9 @@ export interface Entry {
 const APPROACH_CURVE_SHARE = 0.6;
 const CHECK_S = 0.16;
 
-function getFoot(edge: EdgeCode): Foot {
-    return edge.startsWith('L') ? 'left' : 'right';
-}
-
 /** Takes the weight onto `edge` and lifts the other foot. */
 function buildApproach(edge: EdgeCode, style: EntryStyle, vary: Variation): Phase[] {
-    const foot = getFoot(edge);
+    const foot = getEdgeFoot(edge);
     const freeLeg = getFreeLeg(edge[1] === 'F' ? 'trailing' : 'front', 0.7 * style.extension);
     const approach = { name: 'approach', edges: [edge] };
     return [
@@ -48,19 +45,23 @@ function buildApproach(edge: EdgeCode, style: EntryStyle, vary: Variation): Phas
     ];
 }
 
-/** Names the phases of a turn, and cuts its check short: the take-off edge continues it. */
-function adaptTurn(name: string, phases: Phase[]): Phase[] {
-    return phases.map((phase) => ({
-        ...phase,
-        name,
-        durationS: phase.name === 'check' ? CHECK_S : phase.durationS,
-    }));
+/** Names the phases of a turn, and cuts its exit short: the take-off edge continues it. */
+function adaptTurn(name: string, phases: Phase[], { tempo }: EntryStyle): Phase[] {
+    return phases.map((phase) => {
+        const durationS = phase.name === 'check' ? CHECK_S : phase.durationS;
+        const isExit = phase.name === 'check' || phase.name === 'close';
+        return { ...phase, name, durationS: isExit ? tempo ** 2 * durationS : durationS };
+    });
 }
 
 function buildThreeTurn(edge: EdgeCode, style: EntryStyle, vary: Variation): Phase[] {
     const peakDps = vary.byLevel([300, 450], [380, 700]);
-    const turn = createThreeTurn({ foot: getFoot(edge), peakDps, exitPosition: FREE_FOOT_AT_HEEL });
-    return [...buildApproach(edge, style, vary), ...adaptTurn('three_turn', turn)];
+    const turn = createThreeTurn({
+        foot: getEdgeFoot(edge),
+        peakDps,
+        exitPosition: FREE_FOOT_AT_HEEL,
+    });
+    return [...buildApproach(edge, style, vary), ...adaptTurn('three_turn', turn, style)];
 }
 
 function drawStepTurn(vary: Variation): StepTurn {
@@ -73,7 +74,7 @@ function drawStepTurn(vary: Variation): StepTurn {
 
 /** Changes feet onto a backward edge without turning. */
 function buildStep(edge: EdgeCode, style: EntryStyle): Phase {
-    const foot = getFoot(edge);
+    const foot = getEdgeFoot(edge);
     const beside = { ...SKATING_FOOT, outM: 0.08 };
     return {
         name: 'step',
@@ -119,7 +120,7 @@ export const STEP_FORWARD: Entry = {
     travel: 'backward',
     build: (style, vary) => [
         ...buildApproach('RBO', style, vary),
-        ...adaptTurn('step_forward', createStepForward(drawStepTurn(vary))),
+        ...adaptTurn('step_forward', createStepForward(drawStepTurn(vary)), style),
     ],
 };
 
@@ -140,7 +141,7 @@ export const MOHAWK: Entry = {
     travel: 'forward',
     build: (style, vary) => [
         ...buildApproach('RFI', style, vary),
-        ...adaptTurn('mohawk', createMohawk(drawStepTurn(vary))),
+        ...adaptTurn('mohawk', createMohawk(drawStepTurn(vary)), style),
     ],
 };
 

@@ -1,6 +1,7 @@
 import type { Choreography } from '../choreography';
 import { markElement } from '../model/phase';
 import { BUNNY_HOP } from './bunny-hop';
+import { buildForwardTakeoff, buildLoopTakeoff, buildSalchowTakeoff } from './edge-takeoffs';
 import {
     BACKWARD_GLIDE,
     BACKWARD_STEP,
@@ -16,15 +17,8 @@ import {
 import { buildFlight } from './flight';
 import { drawJumpStyle, JUMP_FAULT_IDS, type JumpRanges } from './jump-style';
 import { buildLanding } from './landing';
-import {
-    buildFlipTakeoff,
-    buildForwardTakeoff,
-    buildLoopTakeoff,
-    buildLutzTakeoff,
-    buildSalchowTakeoff,
-    buildToeLoopTakeoff,
-    type Takeoff,
-} from './takeoffs';
+import { buildFlipTakeoff, buildLutzTakeoff, buildToeLoopTakeoff } from './pick-takeoffs';
+import type { Takeoff } from './takeoff-phases';
 
 interface RotatingJump extends JumpRanges {
     /** The textbook entry comes first. */

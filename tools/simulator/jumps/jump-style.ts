@@ -26,6 +26,8 @@ export interface JumpStyle {
     /** Magnitude of the turn rate on the take-off edge. */
     curveDps: number;
     entryHoldS: number;
+    /** Scales the duration of the exit of the entry turn, and of the push from an edge. */
+    tempo: number;
     flightS: number;
     /** The three rotations add up to `revolutionCount`. */
     preRotationDeg: number;
@@ -50,7 +52,8 @@ export const JUMP_FAULT_IDS: readonly FaultId[] = [
 ];
 
 export const LOW_JUMP_SCALE = 0.7;
-export const RUSHED_ENTRY_SCALE = 0.4;
+export const RUSHED_ENTRY_SCALE = 0.25;
+const RUSHED_TEMPO = 0.7;
 
 /** Fastest rotation in the air. A waltz jump is slower than a single. */
 const MAX_SINGLE_DPS = 800;
@@ -144,6 +147,7 @@ export function drawJumpStyle(context: ChoreographyContext, ranges: JumpRanges):
         entryHoldS:
             vary.between(...ranges.entryHoldS) *
             (faultId === 'rushed_entry' ? RUSHED_ENTRY_SCALE : 1),
+        tempo: faultId === 'rushed_entry' ? RUSHED_TEMPO : 1,
         flightS,
         ...drawRotations(vary, ranges, revolutionCount, flightS),
         extension: vary.byLevel([0.3, 0.8], [0.7, 1.15]),

@@ -20,7 +20,7 @@ const FULL_POSITIONS = {
     check: { forwardM: -0.6, outM: 0.3, liftM: 0.26, turnoutDeg: 55, pitchDeg: 30, edgeDeg: 45 },
 } satisfies Record<string, FootPosition>;
 
-export type FreeLegName = keyof typeof FULL_POSITIONS;
+type FreeLegName = keyof typeof FULL_POSITIONS;
 
 const CHANNELS = Object.keys(SKATING_FOOT) as (keyof FootPosition)[];
 

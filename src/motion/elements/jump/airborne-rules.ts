@@ -50,6 +50,8 @@ const MAX_SWING_ROTATION_DEG = 290;
 
 /** One boot glides steadily into a jump; if both shake, a small flight is more of the same. */
 const MIN_RISE_TO_NOISE_RATIO = 2.2;
+/** More than this before a rotation is no noise: a fast hook tilts the estimated vertical. */
+const MAX_HOOK_NOISE_MPS = 0.7;
 
 /** A jump this soon after a landing is part of a combination, or the skater is stumbling. */
 const RECOVERY_MS = 3000;
@@ -82,7 +84,9 @@ export function isAirborne(flight: Flight, bootCount: number): boolean {
     if (isRotating && meetsMinimums(flight, FULL_TURN)) return true;
     if (bootCount === 1)
         return meetsMinimums(flight, isRotating ? ONE_BOOT_HALF_TURN : ONE_BOOT_HOP);
-    const noiseMps = Math.max(flight.noiseMps, isRotating ? 0 : flight.exitNoiseMps);
+    const noiseMps = isRotating
+        ? Math.min(flight.noiseMps, MAX_HOOK_NOISE_MPS)
+        : Math.max(flight.noiseMps, flight.exitNoiseMps);
     const isAboveNoise = flight.riseMps >= MIN_RISE_TO_NOISE_RATIO * noiseMps;
     return isAboveNoise && meetsMinimums(flight, isRotating ? HALF_TURN : HOP);
 }

@@ -1,4 +1,7 @@
-/** The cheap first stage, run on every slow step: it finds the moments at which a jump is possible. */
+/**
+ * The cheap first stage, run on every slow step. It finds bursts: times in which both boots rotate,
+ * or both change their vertical velocity.
+ */
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
 import { SLOW_STEP_MS, type TimeRange } from '../../signals/signal';
 import { getLatest } from '../../signals/statistics';
@@ -11,22 +14,22 @@ const PEAK_RATE_SHARE = 0.45;
 /** Above this peak rate the rotation alone times a burst, because swinging legs feign a fall. */
 const FAST_ROTATION_DPS = 500;
 /** Both boots of a 0.1 s hop gain 0.5 m/s of upward velocity, and then lose 1 m/s. */
-const MIN_CHANGE_MPS = 0.3;
+const MIN_CHANGE_MPS = 0.22;
 /** Forgets a change of velocity within about 100 ms, and with it any error of the vertical. */
 const RETAINED_SHARE = 0.65;
-/** A burst has ended after this long without rotation or fall. */
+/** A burst has ended after this long without activity. */
 const SETTLE_MS = 200;
 
 const MPS_PER_G_STEP = (GRAVITY_MPS2 * SLOW_STEP_MS) / 1000;
 
 export interface BurstTrigger {
-    /** Returns each burst once, when it has ended. A burst is a time in which both boots rotate or fall. */
+    /** Returns each burst once, when it has ended. */
     update(): TimeRange | null;
     getOpenBurst(): TimeRange | null;
 }
 
 /** Returns a test, for each step, of whether `boot` has just been launched or is falling. */
-function createLeapTest(boot: BootSignals): () => boolean {
+function createVerticalMotionTest(boot: BootSignals): () => boolean {
     let changeMps = 0;
     return () => {
         changeMps = RETAINED_SHARE * changeMps + getLatest(boot.upwardAccelG) * MPS_PER_G_STEP;
@@ -37,22 +40,23 @@ function createLeapTest(boot: BootSignals): () => boolean {
 export function createBurstTrigger(signals: MotionSignals): BurstTrigger {
     const first = signals.boots[0];
     const last = signals.boots[signals.boots.length - 1];
-    const isFirstLeaping = createLeapTest(first);
-    const isLastLeaping = createLeapTest(last);
+    const testFirstBoot = createVerticalMotionTest(first);
+    const testLastBoot = createVerticalMotionTest(last);
     let peakRateDps = 0;
     let burst: TimeRange | null = null;
 
     function update(): TimeRange | null {
-        const hasFirstLeapt = isFirstLeaping();
-        const isLeaping = isLastLeaping() && hasFirstLeapt;
+        const isFirstMoving = testFirstBoot();
+        const isLastMoving = testLastBoot();
+        const isHopping = isFirstMoving && isLastMoving;
         const rateDps = Math.min(getLatest(first.rotationDps), getLatest(last.rotationDps));
         const isRotating = rateDps > MIN_ROTATION_DPS && rateDps > PEAK_RATE_SHARE * peakRateDps;
-        if (!burst && !isRotating && !isLeaping) return null;
+        if (!burst && !isRotating && !isHopping) return null;
 
         const nowMs = signals.endMs;
         burst ??= { startMs: nowMs, endMs: nowMs };
         if (isRotating && rateDps > peakRateDps) peakRateDps = rateDps;
-        if (isRotating || (isLeaping && peakRateDps < FAST_ROTATION_DPS)) burst.endMs = nowMs;
+        if (isRotating || (isHopping && peakRateDps < FAST_ROTATION_DPS)) burst.endMs = nowMs;
         if (nowMs - burst.endMs < SETTLE_MS) return null;
 
         const endedBurst = burst;

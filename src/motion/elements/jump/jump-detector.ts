@@ -3,7 +3,7 @@ import type { TimeRange } from '../../signals/signal';
 import type { Candidate, Detector } from '../element-family';
 import { isAirborne, isDuplicate, isSideEffect } from './airborne-rules';
 import { createBurstTrigger } from './burst-trigger';
-import { LANDING_MS } from './jump-measurements';
+import { LANDING_MS } from './edge-holds';
 import { type Flight, locateFlight } from './locate-flight';
 
 /** An attempt starts this long before its take-off. */

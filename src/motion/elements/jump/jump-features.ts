@@ -8,7 +8,7 @@ import type { ElementSpan, Quantities } from '../element-family';
 import { getRamp } from '../free-foot';
 import { type LegActions, measureLegActions } from './leg-actions';
 import { levelBoot, type LevelledBoot } from './level-boot';
-import { getBootTravel, getTakeoffTravel } from './takeoff-travel';
+import { getBootTravel } from './takeoff-travel';
 
 export const JUMP_FEATURE_SPREADS: Quantities = {
     /** None in a bunny hop, half a turn in a waltz jump, and a turn or more in the others. */
@@ -18,10 +18,10 @@ export const JUMP_FEATURE_SPREADS: Quantities = {
     /** Net rotation of the entry, and its fastest part: a flip has a turn, a lutz has none. */
     entryYawDeg: 26,
     entryTurnDeg: 20,
-    /** 1 for the forward take-off of a waltz jump or an axel, and -1 for a backward one. */
-    travel: 0.35,
+    /** Of the left boot, or the only one: 1 in a waltz jump or an axel, and -1 going backward. */
+    travel: 0.26,
     /** The right boot swings forward in a salchow, and glides backward in a loop. */
-    rightTravel: 0.5,
+    rightTravel: 0.65,
     /** The `LegActions`, from 0 to 1. */
     leftReach: 0.25,
     rightReach: 0.25,
@@ -29,9 +29,9 @@ export const JUMP_FEATURE_SPREADS: Quantities = {
     rightToeRoll: 0.45,
     /** The sides are positive where the right leg does more than the left one. */
     reachSide: 0.25,
-    descentSide: 0.3,
+    descentSide: 0.4,
     pickSide: 0.18,
-    riseSide: 0.65,
+    riseSide: 0.55,
     /** With one sensor there is nothing to compare, so these describe the one leg. */
     reach: 0.22,
     descent: 0.4,
@@ -40,7 +40,8 @@ export const JUMP_FEATURE_SPREADS: Quantities = {
 };
 
 /** The entry, in ms before the take-off; the rotation of the jump itself starts after it. */
-const ENTRY_START_MS = 1900;
+const ENTRY_START_MS = 1800;
+const NET_ENTRY_START_MS = 1500;
 const ENTRY_END_MS = 400;
 const ENTRY_TURN_MS = 600;
 const ENTRY_TURN_STEP_MS = 100;
@@ -55,7 +56,7 @@ const LEAD_OUT_MS = 600;
 const EDGE_YAW_DEG = 30;
 /** Larger values say no more about the kind of jump. */
 const MAX_ROTATION_DEG = 360;
-const MAX_ENTRY_YAW_DEG = 140;
+const MAX_ENTRY_YAW_DEG = 125;
 const MAX_ENTRY_TURN_DEG = 110;
 const DECISIVE_PITCH_DEG = 30;
 const DECISIVE_CLIMB_MPS = 1.5;
@@ -73,6 +74,7 @@ function describeRotation(
 ): Quantities {
     const startMs = span.coreStartMs - ENTRY_START_MS;
     const endMs = span.coreStartMs - ENTRY_END_MS;
+    const netYawDeg = getYawDeg(span.coreStartMs - NET_ENTRY_START_MS, endMs);
     let turnDeg = EDGE_YAW_DEG;
     for (let timeMs = startMs; timeMs + ENTRY_TURN_MS <= endMs; timeMs += ENTRY_TURN_STEP_MS) {
         turnDeg = Math.max(turnDeg, getYawDeg(timeMs, timeMs + ENTRY_TURN_MS));
@@ -82,7 +84,7 @@ function describeRotation(
             MAX_ROTATION_DEG,
             getYawDeg(span.coreStartMs - 300, span.coreEndMs + 150),
         ),
-        entryYawDeg: Math.min(MAX_ENTRY_YAW_DEG, Math.max(EDGE_YAW_DEG, getYawDeg(startMs, endMs))),
+        entryYawDeg: Math.min(MAX_ENTRY_YAW_DEG, Math.max(EDGE_YAW_DEG, netYawDeg)),
         entryTurnDeg: Math.min(MAX_ENTRY_TURN_DEG, turnDeg),
     };
 }
@@ -124,7 +126,6 @@ function describeLeg(leg: LegActions): Quantities {
         reach: Math.tanh(leg.reachDeg / DECISIVE_PITCH_DEG),
         descent: Math.tanh(leg.descentMps / DECISIVE_CLIMB_MPS),
         strike: Math.tanh(leg.strikeG / DECISIVE_STRIKE_G),
-
         toeRoll: Math.tanh(leg.toeRollDeg / DECISIVE_PITCH_DEG),
     };
 }
@@ -146,8 +147,12 @@ export function computeJumpFeatures(signals: MotionSignals, span: ElementSpan): 
     }
     return {
         ...rotation,
-        travel: getTakeoffTravel(signals, takeoffMs),
-        rightTravel: getBootTravel(signals.right, takeoffMs),
-        ...(legs.length === 2 ? compareLegs(legs[0], legs[1]) : describeLeg(legs[0])),
+        travel: getBootTravel(signals.boots[0], takeoffMs),
+        ...(legs.length === 2
+            ? {
+                  rightTravel: getBootTravel(signals.right, takeoffMs),
+                  ...compareLegs(legs[0], legs[1]),
+              }
+            : describeLeg(legs[0])),
     };
 }

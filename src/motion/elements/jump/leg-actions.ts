@@ -11,9 +11,8 @@ import {
     readValues,
 } from '../../signals/statistics';
 import type { LevelledBoot } from './level-boot';
+import { isOrientationSettled } from './takeoff-travel';
 
-/** The orientation filter has settled after this long. */
-const SETTLED_MS = 5000;
 /** A blade is flat on the ice for at least a quarter of this time before a jump. */
 const FLAT_REFERENCE_MS = 12_000;
 
@@ -39,8 +38,9 @@ function getSwungReachDeg({ pitchDeg }: LevelledBoot, takeoffMs: number): number
 }
 
 /** The pitch against that of the flat blade, for a leg that is held out through the entry. */
-function getHeldReachDeg({ pitchDeg }: BootSignals, takeoffMs: number): number {
-    if (takeoffMs - pitchDeg.range.startMs < SETTLED_MS) return 0;
+function getHeldReachDeg(boot: BootSignals, takeoffMs: number): number {
+    if (!isOrientationSettled(boot, takeoffMs)) return 0;
+    const { pitchDeg } = boot;
     const sortedDeg = readValues(pitchDeg, takeoffMs - FLAT_REFERENCE_MS, takeoffMs).sort();
     const flatDeg = sortedDeg[Math.floor(sortedDeg.length / 4)];
     return getMean(pitchDeg, takeoffMs - 320, takeoffMs - 160) - flatDeg;
