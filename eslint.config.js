@@ -58,6 +58,14 @@ module.exports = defineConfig([
         rules: {
             'import/no-restricted-paths': ['error', { zones: layerZones }],
             'no-restricted-globals': ['error', '__DEV__', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+            'no-restricted-properties': [
+                'error',
+                {
+                    object: 'router',
+                    property: 'push',
+                    message: 'Use router.navigate: push opens a screen twice on a double tap.',
+                },
+            ],
         },
     },
     {

@@ -12,11 +12,11 @@ export function navigateBack(): void {
 }
 
 export function openAttempt(attemptId: string): void {
-    router.push(`/attempts/${attemptId}`);
+    router.navigate(`/attempts/${attemptId}`);
 }
 
 export function openTechnique(techniqueId: TechniqueId): void {
-    router.push(`/techniques/${techniqueId}`);
+    router.navigate(`/techniques/${techniqueId}`);
 }
 
 /**

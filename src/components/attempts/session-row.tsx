@@ -29,7 +29,7 @@ export function SessionRow({ session }: { session: SessionOverview }) {
                 </Circle>
             }
             trailing={<RowScore score={session.averageScore} caption={t('averageShort')} />}
-            onPress={() => router.push(isEnded ? `/sessions/${session.id}` : '/live')}
+            onPress={() => router.navigate(isEnded ? `/sessions/${session.id}` : '/live')}
         />
     );
 }

@@ -27,7 +27,7 @@ export function DayButton({ dayKey, todayKey, isSkated }: DayButtonProps) {
         <Pressable
             aria-label={isSkated ? t('skatedDay', { day }) : day}
             disabled={dayKey > todayKey}
-            onPress={() => router.push(`/days/${dayKey}`)}
+            onPress={() => router.navigate(`/days/${dayKey}`)}
             style={styles.button}
         >
             <View style={[styles.day, isSkated && styles.skated, isToday && styles.today]}>

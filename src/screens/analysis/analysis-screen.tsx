@@ -75,7 +75,7 @@ function Analysis({ attempt }: { attempt: AttemptDetail }) {
                         label={t('analysis.compare')}
                         icon={GitCompareArrows}
                         tone="secondary"
-                        onPress={() => router.push(`/attempts/${id}/compare`)}
+                        onPress={() => router.navigate(`/attempts/${id}/compare`)}
                     />
                 </>
             )}

@@ -94,7 +94,7 @@ export function PlanEditorScreen() {
                 <Button
                     label={t('editor.add')}
                     icon={Plus}
-                    onPress={() => router.push('/plan/add')}
+                    onPress={() => router.navigate('/plan/add')}
                 />
             }
         >

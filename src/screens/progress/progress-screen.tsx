@@ -89,7 +89,7 @@ export function ProgressScreen() {
                 <IconButton
                     icon={History}
                     label={t('history.title')}
-                    onPress={() => router.push('/history')}
+                    onPress={() => router.navigate('/history')}
                 />
             }
         >

@@ -93,7 +93,7 @@ function Summary({ summary }: { summary: SessionSummary }) {
                         label={t('empty.action')}
                         tone="secondary"
                         size="small"
-                        onPress={() => router.push('/sensors')}
+                        onPress={() => router.navigate('/sensors')}
                     />
                 </MessageState>
             )}

@@ -35,7 +35,7 @@ export function TodayScreen() {
                     icon={Plus}
                     label={t('today.addToPlan')}
                     tone="primary"
-                    onPress={() => router.push('/plan/add')}
+                    onPress={() => router.navigate('/plan/add')}
                 />
             }
             footer={session ? <RunningSessionCard session={session} /> : <StartButton />}

@@ -21,8 +21,8 @@ export function SessionOptionsSheet({ onClose }: { onClose: () => void }) {
     const currentItemId = useCurrentTodoItem()?.item.id;
     const { pickTodoItem, recalibrate } = useSessionActions();
     const actions = [
-        { title: t('editPlan'), icon: ListChecks, run: () => router.push('/plan') },
-        { title: t('sensors'), icon: Bluetooth, run: () => router.push('/sensors') },
+        { title: t('editPlan'), icon: ListChecks, run: () => router.navigate('/plan') },
+        { title: t('sensors'), icon: Bluetooth, run: () => router.navigate('/sensors') },
         { title: t('recalibrate'), icon: Crosshair, run: recalibrate },
     ];
 

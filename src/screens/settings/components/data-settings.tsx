@@ -33,7 +33,11 @@ export function DataSettings() {
                 title={t('privacy.action')}
                 onPress={() => setSheet('privacy')}
             />
-            <SettingRow icon={Compass} title={t('replay')} onPress={() => router.push('/setup')} />
+            <SettingRow
+                icon={Compass}
+                title={t('replay')}
+                onPress={() => router.navigate('/setup')}
+            />
             <ListRow
                 title={t('deleteAll.action')}
                 titleColor="danger"

@@ -34,7 +34,7 @@ export function RinkSettings() {
                 icon={Bluetooth}
                 title={t('sensors')}
                 value={t('pairedCount', { count: FEET.filter((foot) => sensors[foot]).length })}
-                onPress={() => router.push('/sensors')}
+                onPress={() => router.navigate('/sensors')}
             />
             <SwitchRow
                 title={t('sound')}

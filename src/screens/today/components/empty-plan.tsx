@@ -21,7 +21,7 @@ export function EmptyPlan() {
                 <Button
                     label={t('today.empty.action')}
                     size="small"
-                    onPress={() => router.push('/plan')}
+                    onPress={() => router.navigate('/plan')}
                 />
                 <StarterPlanButton />
             </VStack>

@@ -21,7 +21,7 @@ export function PracticePlan({ list: { items, progress } }: { list: TodoList }) 
                 <TextButton
                     label={t('today.plan.edit', { ...progress })}
                     color="muted"
-                    onPress={() => router.push('/plan')}
+                    onPress={() => router.navigate('/plan')}
                 />
             }
         >

@@ -16,7 +16,7 @@ export function ProfilePrompt() {
                 <Button
                     label={t('today.profilePrompt.action')}
                     size="small"
-                    onPress={() => router.push('/setup')}
+                    onPress={() => router.navigate('/setup')}
                 />
             }
         />

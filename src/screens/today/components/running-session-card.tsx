@@ -22,7 +22,7 @@ export function RunningSessionCard({ session }: { session: LiveSession }) {
     return (
         <Pressable
             aria-label={t('today.session.open', { status })}
-            onPress={() => router.push('/live')}
+            onPress={() => router.navigate('/live')}
             style={styles.card}
         >
             <VStack isFlexible>

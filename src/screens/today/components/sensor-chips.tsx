@@ -20,7 +20,7 @@ function SensorChip({ foot, sensor }: { foot: Foot; sensor: PairedSensor | null 
     return (
         <Pressable
             aria-label={t(showsBattery ? 'sensor.connectedChip' : 'sensor.chip', { skate, status })}
-            onPress={() => router.push('/sensors')}
+            onPress={() => router.navigate('/sensors')}
             style={styles.chip}
         >
             <Circle size={8} color={getSensorStatusColor(sensor)} />

@@ -15,13 +15,16 @@ export function StartButton() {
     const { start } = useSessionActions();
     const startSession = useServiceAction(async () => {
         await start();
-        router.push('/live');
+        router.navigate('/live');
     });
 
     return (
         <VStack>
             {!hasConnectedSensor && (
-                <TextButton label={t('today.startHint')} onPress={() => router.push('/sensors')} />
+                <TextButton
+                    label={t('today.startHint')}
+                    onPress={() => router.navigate('/sensors')}
+                />
             )}
             <Button
                 label={t('today.start')}
