@@ -1,6 +1,8 @@
 import { failStatements } from '../../../test/support/expo-sqlite';
 import {
+    act,
     advanceTime,
+    fireEvent,
     getControl,
     getDatabaseName,
     getLink,
@@ -127,6 +129,31 @@ test('an attempt that could not be written is saved by Retry', async () => {
     await press('Retry');
 
     expect(getLatestAttempt()).toHaveTextContent(/Waltz jump/);
+});
+
+test('a failed write is announced while the session is minimized', async () => {
+    await startPlannedSession([]);
+    await press('Minimize');
+
+    failStatements(getDatabaseName(), (statement) => statement.startsWith('update'));
+    await advanceTime(8000);
+
+    expect(screen.getByText('Couldn’t save to your phone')).toBeOnTheScreen();
+});
+
+test('a double tap opens one screen', async () => {
+    await startPlannedSession([]);
+    await press('Minimize');
+    const sessionCard = getControl(/^Open session/);
+
+    act(() => {
+        fireEvent.press(sessionCard);
+        fireEvent.press(sessionCard);
+    });
+    await advanceTime();
+
+    await press('Minimize');
+    expect(getControl(/^Open session/)).toBeOnTheScreen();
 });
 
 test('declining the end confirmation keeps the session running', async () => {

@@ -18,6 +18,9 @@ export function SessionToasts() {
     useSessionEvent('sensorLost', ({ foot }) =>
         notify(t('reconnecting.title', { sensors: t(`silentSensors.${foot}`) })),
     );
+    useSessionEvent('pausedAutomatically', ({ pauseReason }) =>
+        notify(t(`paused.${pauseReason}.title`)),
+    );
     useSessionEvent('listCompleted', () => notify(t('listCompleted')));
 
     return null;

@@ -106,3 +106,12 @@ test('a sensor lost during a pause makes no sound', async () => {
 
     expect(feedbackPlayer.playSensorLost).not.toHaveBeenCalled();
 });
+
+test('a pause for a failed write sounds the warning', async () => {
+    const { setDiskFull, detectElement, feedbackPlayer } = await startRunningSession();
+    setDiskFull(true);
+
+    await detectElement();
+
+    expect(feedbackPlayer.playSensorLost).toHaveBeenCalledTimes(1);
+});

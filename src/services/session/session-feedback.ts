@@ -27,7 +27,8 @@ export function createSessionFeedback(player: FeedbackPlayer, flags: FlagStore) 
             });
             if (isAudible && hasCompletedItem) player.playItemCompleted();
         },
-        playSensorLost(): void {
+        /** For a lost sensor and an automatic pause, which both need the skater at the phone. */
+        playWarning(): void {
             if (flags.get('isSoundOn')) player.playSensorLost();
         },
     };

@@ -109,7 +109,10 @@ export function createSessionRunner(dependencies: SessionDependencies) {
         }
         if (state.pauseReason === null) startBackgroundWork();
         if (previous.pauseReason === null) detector.flush();
-        if (state.pauseReason === 'checkSensors') feedback.playSensorLost();
+        if (state.pauseReason !== null && state.pauseReason !== 'skater') {
+            feedback.playWarning();
+            events.emit('pausedAutomatically', { pauseReason: state.pauseReason });
+        }
         scheduleSave();
     }
 
@@ -129,7 +132,7 @@ export function createSessionRunner(dependencies: SessionDependencies) {
         if (current?.pauseReason !== null) return;
         for (const foot of current.silentFeet) {
             if (!previous?.sendingFeet.includes(foot)) continue;
-            feedback.playSensorLost();
+            feedback.playWarning();
             events.emit('sensorLost', { foot });
         }
     }
