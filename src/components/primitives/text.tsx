@@ -7,7 +7,7 @@ import type { ColorName, TextVariant } from '@/theme/themes';
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
     display: 1,
     title: 1.3,
-    subtitle: 1.3,
+    subtitle: 1.2,
     figure: 1.3,
 };
 const DEFAULT_MAX_FONT_SCALE = 1.8;
@@ -30,6 +30,9 @@ export function Text({
 }: TextProps) {
     return (
         <NativeText
+            // Unistyles applies a theme change natively, so React still holds the old theme's color.
+            // It would skip an update to that same value, such as dark `text` to light `background`.
+            key={color}
             maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
             style={[styles.text(variant, color, align), isTabular && styles.tabular, style]}
             {...props}
