@@ -63,5 +63,6 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.full,
         backgroundColor: theme.colors[TONES[tone].fill],
     }),
-    flexible: { flex: 1 },
+    // Its row sets the width. Full padding would break a label inside a word at large font sizes.
+    flexible: { flex: 1, paddingHorizontal: theme.space(2) },
 }));

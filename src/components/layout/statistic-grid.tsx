@@ -9,7 +9,7 @@ interface Statistic {
     unit?: string;
 }
 
-/** Labelled figures in three columns. */
+/** Labelled figures in three columns, or in two with enlarged text. */
 export function StatisticGrid({ statistics }: { statistics: Statistic[] }) {
     return (
         <HStack align="flex-start" style={styles.grid}>
@@ -34,7 +34,7 @@ export function StatisticGrid({ statistics }: { statistics: Statistic[] }) {
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
     grid: { flexWrap: 'wrap', rowGap: theme.space(3) },
-    cell: { width: '33.3%', paddingRight: theme.space(1) },
+    cell: { width: runtime.fontScale > 1 ? '50%' : '33.3%', paddingRight: theme.space(1) },
 }));
