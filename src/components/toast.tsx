@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -19,6 +20,8 @@ interface ToastAction {
 }
 
 export function showToast(message: string, action?: ToastAction): void {
+    // On a phone, `role="alert"` alone announces nothing.
+    AccessibilityInfo.announceForAccessibility(message);
     Toast.show({
         type: 'notice',
         text1: message,

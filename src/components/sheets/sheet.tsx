@@ -7,6 +7,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { useAndroidBack } from '@/hooks/use-android-back';
@@ -31,12 +32,21 @@ export function Sheet({ title, description, onClose, isPersistent = false, child
     const { theme, rt: runtime } = useUnistyles();
     const modalRef = useRef<BottomSheetModal>(null);
 
-    useEffect(() => modalRef.current?.present(), []);
+    useEffect(() => {
+        // A sheet avoids the keyboard only for its own inputs, so it would open behind this one.
+        Keyboard.dismiss();
+        modalRef.current?.present();
+    }, []);
     useAndroidBack(onClose);
+
+    /** During the slide-out the library still shows the last content, with its callbacks. */
+    function isUnmounted() {
+        return modalRef.current === null;
+    }
 
     function handleDismiss() {
         // The slide-out after an unmount also ends here, when `onClose` could close a newer sheet.
-        if (modalRef.current) {
+        if (!isUnmounted()) {
             onClose();
         }
     }
@@ -79,7 +89,15 @@ export function Sheet({ title, description, onClose, isPersistent = false, child
             }}
         >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <VStack role="dialog" aria-modal aria-label={title} gap={4} style={styles.content}>
+                <VStack
+                    role="dialog"
+                    aria-modal
+                    aria-label={title}
+                    gap={4}
+                    // Absorbs the second tap of a double tap, which would repeat the action.
+                    onStartShouldSetResponderCapture={isUnmounted}
+                    style={styles.content}
+                >
                     <VStack gap={1}>
                         <HStack justify="space-between" gap={3}>
                             <Text role="heading" variant="figure">

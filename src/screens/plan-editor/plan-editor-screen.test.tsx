@@ -1,3 +1,5 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
 import { insertAttempt, planTechniques } from '../../../test/support/records';
 import {
     advanceTime,
@@ -93,4 +95,22 @@ test('closing the sheet asks before it discards a typed note', async () => {
     await press('Keep editing');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Heel to instep');
+});
+
+test('the discard question hides the keyboard, which would cover it', async () => {
+    await press(/^Mohawk/);
+    await typeText('Note', 'Heel to instep');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await press('Close');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('a removal is announced to screen readers', async () => {
+    await press(/^Slalom/);
+
+    await press('Remove from plan');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Slalom removed');
 });
