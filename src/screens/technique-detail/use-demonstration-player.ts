@@ -13,6 +13,8 @@ const SLOW_PLAYBACK_RATE = 0.5;
 function configurePlayer(player: VideoPlayer): void {
     player.loop = true;
     player.muted = true;
+    // A looping video would otherwise keep the screen on indefinitely.
+    player.keepScreenOnWhilePlaying = false;
     player.audioMixingMode = 'mixWithOthers';
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_S;
 }
@@ -35,13 +37,13 @@ export function useDemonstrationPlayer(video: number) {
     const [isSlow, setIsSlow] = useState(false);
     const isFocused = useIsFocused();
     const isAppActive = useIsAppActive();
-    const isReady = status === 'readyToPlay';
 
     useEffect(() => {
-        if (isReady) {
+        // A native player loads from its creation, and can be ready before `useEvent` subscribes.
+        if (status === 'readyToPlay' || player.status === 'readyToPlay') {
             applyPlayback(player, isPlaying && isFocused && isAppActive, isSlow);
         }
-    }, [player, isReady, isPlaying, isFocused, isAppActive, isSlow]);
+    }, [player, status, isPlaying, isFocused, isAppActive, isSlow]);
 
     return {
         player,
