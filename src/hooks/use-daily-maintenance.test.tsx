@@ -93,6 +93,14 @@ test('pruning that failed runs again at the next launch', async () => {
     expect(await listSampleBlocks(harness.database, attemptId)).toEqual([]);
 });
 
+test('pruning that failed is not reported as a failed save', async () => {
+    harness.database.failStatements((sql) => sql.startsWith('delete'));
+
+    await launchApp();
+
+    expect(harness.onMutationError).not.toHaveBeenCalled();
+});
+
 test('the last-opened day is not stored again after all data is deleted', async () => {
     await launchApp();
     expect(harness.flags.get('lastOpenedDayKey')).toBe(TODAY);

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import type { DayKey } from '@/helpers/day-keys';
 import { pruneSampleBlocks } from '@/repositories/maintenance';
+import { runOptional } from '@/services/platform/promises';
 
 import { useServices } from './use-services';
 import { useTodayKey } from './use-today-key';
@@ -17,10 +17,6 @@ export function useDailyMaintenance(): void {
     const todayKey = useTodayKey();
     // Reading the list copies the template. Pruning waits for it, so the first screen loads first.
     const { isSuccess: isListLoaded } = useTodoList();
-    const { mutate: pruneSamples } = useMutation({
-        mutationFn: (dayKey: DayKey) => pruneSampleBlocks(database, dayKey),
-        onSuccess: (_, dayKey) => flags.set('lastOpenedDayKey', dayKey),
-    });
 
     // Deleting all data reloads the list and clears the flag, which must then stay cleared.
     const checkedDayKey = useRef<DayKey | null>(null);
@@ -30,8 +26,13 @@ export function useDailyMaintenance(): void {
             return;
         }
         checkedDayKey.current = todayKey;
-        if (flags.get('lastOpenedDayKey') !== todayKey) {
-            pruneSamples(todayKey);
+        if (flags.get('lastOpenedDayKey') === todayKey) {
+            return;
         }
-    }, [flags, isListLoaded, pruneSamples, todayKey]);
+        // A failure loses nothing that the skater did, and the next launch retries.
+        void runOptional(async () => {
+            await pruneSampleBlocks(database, todayKey);
+            flags.set('lastOpenedDayKey', todayKey);
+        });
+    }, [database, flags, isListLoaded, todayKey]);
 }

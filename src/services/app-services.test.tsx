@@ -2,6 +2,7 @@ import { listSensors } from '@/repositories/sensors';
 import { getOpenSession } from '@/repositories/sessions';
 
 import { startAppSession, startPairedApp } from '../../test/support/app-harness';
+import { failStatements } from '../../test/support/expo-sqlite';
 import {
     advanceTime,
     CONNECT_TIME_MS,
@@ -69,6 +70,15 @@ describe('deleting all data', () => {
         await advanceTime(5_000);
 
         expect(onFrame).not.toHaveBeenCalled();
+    });
+
+    test('removes the open session although the file cannot be rewritten', async () => {
+        const { services, platform } = await startAppSession();
+        failStatements(platform.databaseName, (sql) => sql === 'vacuum');
+
+        await services.deleteAllData();
+
+        expect(services.session.store.getState().liveSession).toBeNull();
     });
 
     test('resets the flags', async () => {
