@@ -9,7 +9,7 @@ import { getSubscoreMeasurement, hasToePush } from './subscores';
 
 const t = i18n.getFixedT(null, 'coaching');
 
-export interface Statistic {
+interface Statistic {
     label: string;
     value: string;
     /** Empty for a count. */

@@ -27,7 +27,7 @@ const FAMILY_RULES: Record<Family, Record<SubscoreName, SubscoreRule>> = {
         power: { measurement: 'holdMs', anchors: [500, 3200, 6300, 9000] },
     },
     stop: {
-        balance: { measurement: 'wobbleDps', anchors: [70, 10, 4, 0] },
+        balance: { measurement: 'wobbleDps', anchors: [60, 14, 6.5, 0] },
         edge: { measurement: 'edgeAngleDeg', anchors: [0, 7.5, 18, 27] },
         rhythm: { measurement: 'brakingVariationPct', anchors: [100, 25, 5, 0] },
         power: { measurement: 'brakingG', anchors: [0.01, 0.08, 0.26, 0.4] },
@@ -67,7 +67,7 @@ const TECHNIQUE_ANCHORS: Partial<Record<TechniqueId, Partial<Record<SubscoreName
         power: [10, 55, 95, 190],
     },
     hockey_stop: {
-        balance: [85, 18, 7, 0],
+        balance: [70, 22, 11, 0],
         edge: [0, 15, 37, 48],
         power: [0.02, 0.23, 0.67, 0.95],
     },

@@ -9,7 +9,7 @@ const MAX_AMPLITUDE_FACTOR = 2;
 /** The two strides of four strokes differ by less than this, unless one contains a pause. */
 const MAX_STRIDE_FACTOR = 1.3;
 /** A foot that crosses or pushes swings further than this. */
-const MAX_WOBBLE_AMPLITUDE_DEG = 13;
+const MAX_WOBBLE_AMPLITUDE_DEG = 20;
 
 /** Strokes and slalom curves alternate between the boots; the others need both boots for one. */
 export function isAlternating(pattern: Pattern): boolean {

@@ -14,7 +14,7 @@ export interface CountedSet {
     repetitionCount: number;
 }
 
-export interface SetCounter {
+interface SetCounter {
     addCycle(cycle: Cycle): void;
     /** Reports the remainder, if it is long enough, and starts again. */
     finish(): void;

@@ -1,8 +1,9 @@
 import type { BootSignals, MotionSignals } from '../../signals/motion-signals';
 import { getOutwardSign } from '../../signals/outward-sign';
-import { getChange, getLatest, getMax, getMin, getValueAt } from '../../signals/statistics';
+import { getChange, getMax, getMin } from '../../signals/statistics';
 import type { Candidate, Detector } from '../element-family';
 import { createCycle, isCrossovers, type Cycle } from './cycles';
+import { createGlideTimer, type GlideTimer } from './glide-timer';
 import { createSetCounter, type CountedSet } from './set-counter';
 import type { SetSpan } from './set-measurements';
 import { createSwingTracker, type Swing } from './swing-tracker';
@@ -23,33 +24,20 @@ const MAX_PERIOD_GROWTH = 1.7;
 /** The slowest swizzles take 3 s, and the longest strokes 4 s from one boot's push to its next. */
 const MAX_SWING_INTERVAL_MS = 4600;
 
-/** The boots are still working while a yaw rate changes this much within `ACTIVITY_WINDOW_MS`. */
-const ACTIVE_SHARE_OF_RANGE = 0.13;
-const ACTIVITY_WINDOW_MS = 240;
-/** Swizzles can slow down to a crawl from one to the next. */
-const MAX_ACTIVE_CHANGE_DPS = { swizzles: 9, other: 20 };
-/** A glide ends the set when it is this long, and well beyond the set's own longest glide. */
-const MIN_FINAL_GLIDE_MS = 1300;
-const FINAL_GLIDE_FACTOR = 1.5;
-
 /** Swings without a break between them. */
 interface Sequence {
     latestCycles: Map<BootSignals, Cycle>;
     latestPeriodMs: number;
     latestSwingMs: number;
-    latestActivityMs: number;
-    longestGlideMs: number;
-    activeChangeDps: number;
+    glideTimer: GlideTimer;
 }
 
-function createSequence(nowMs: number): Sequence {
+function createSequence({ boots, endMs }: MotionSignals): Sequence {
     return {
         latestCycles: new Map(),
         latestPeriodMs: Infinity,
-        latestSwingMs: nowMs,
-        latestActivityMs: nowMs,
-        longestGlideMs: 0,
-        activeChangeDps: 0,
+        latestSwingMs: endMs,
+        glideTimer: createGlideTimer(boots, endMs),
     };
 }
 
@@ -107,7 +95,7 @@ export function createSetDetector(
         if (Math.max(maxRateDps, -minRateDps) > MAX_YAW_RATE_DPS) return finish();
         if (maxRateDps - minRateDps < MIN_RATE_RANGE_DPS) return;
 
-        sequence ??= createSequence(signals.endMs);
+        sequence ??= createSequence(signals);
         const previous = sequence.latestCycles.get(boot);
         const periodMs = previous ? swing.beatMs - previous.beatMs : NaN;
         if (previous && hasTurnedAround(boot, previous, swing)) return finish();
@@ -117,43 +105,20 @@ export function createSetDetector(
         if (previous) sequence.latestPeriodMs = periodMs;
         sequence.latestCycles.set(boot, cycle);
         sequence.latestSwingMs = signals.endMs;
-        sequence.activeChangeDps = Math.min(
-            MAX_ACTIVE_CHANGE_DPS[cycle.footwork === 'swizzles' ? 'swizzles' : 'other'],
-            ACTIVE_SHARE_OF_RANGE * (maxRateDps - minRateDps),
-        );
+        sequence.glideTimer.addSwing(cycle.pattern, maxRateDps - minRateDps);
         counter.addCycle(cycle);
-    }
-
-    function trackActivity(current: Sequence, nowMs: number): void {
-        for (let index = 0; index < boots.length; index++) {
-            const { yawRateDps } = boots[index];
-            const changeDps =
-                getLatest(yawRateDps) - getValueAt(yawRateDps, nowMs - ACTIVITY_WINDOW_MS);
-            if (Math.abs(changeDps) > current.activeChangeDps) {
-                const glideMs = nowMs - current.latestActivityMs;
-                if (glideMs > current.longestGlideMs) current.longestGlideMs = glideMs;
-                current.latestActivityMs = nowMs;
-                return;
-            }
-        }
-    }
-
-    function hasEnded(current: Sequence, nowMs: number): boolean {
-        if (nowMs - current.latestSwingMs > MAX_SWING_INTERVAL_MS) return true;
-        // A single boot glides through the other one's stroke, whose length is not known yet.
-        if (boots.length === 1 && current.latestPeriodMs === Infinity) return false;
-        const glideMs = nowMs - current.latestActivityMs;
-        return (
-            glideMs > MIN_FINAL_GLIDE_MS && glideMs > FINAL_GLIDE_FACTOR * current.longestGlideMs
-        );
     }
 
     function update(): void {
         const nowMs = signals.endMs;
         for (let index = 0; index < trackers.length; index++) trackers[index](nowMs);
         if (sequence === null) return;
-        trackActivity(sequence, nowMs);
-        if (hasEnded(sequence, nowMs)) finish();
+        // A single boot glides through the other one's stroke, whose length is not known at first.
+        const isGlideKnown = boots.length === 2 || sequence.latestPeriodMs < Infinity;
+        const hasEnded =
+            (sequence.glideTimer.update(nowMs) && isGlideKnown) ||
+            nowMs - sequence.latestSwingMs > MAX_SWING_INTERVAL_MS;
+        if (hasEnded) finish();
     }
 
     // Only a glide ranks below a set, and a glide inside one would be over before it is counted.

@@ -1,6 +1,7 @@
 import type { BootSignals } from '../../signals/motion-signals';
 import type { TimeRange } from '../../signals/signal';
 import { getMax, getMean, getMin } from '../../signals/statistics';
+import { GRAVITY_MPS2 } from '../../units';
 import { MAX_REST_VIBRATION_G, REST_MS } from './skid';
 
 /** Between coasting, at 0.025 g or less, and the gentlest stop, at 0.05 g. */
@@ -8,6 +9,8 @@ const MIN_BRAKING_G = 0.038;
 /** The quickest T-stop takes 1 s, and the slowest under 6 s. */
 const MIN_SKID_MS = 800;
 const MAX_SKID_MS = 6000;
+/** A T-stop starts from 1.5 m/s or more, and the last step of a walk from less than this. */
+const MIN_SPEED_LOSS_MPS = 0.9;
 const ONSET_STEP_MS = 200;
 /** A boot that tips forward or back moves gravity along its blade, which reads as braking. */
 const MAX_PITCH_DEG = 4;
@@ -58,5 +61,7 @@ export function findGlidingFootSkid(
             startMs = timeMs;
         }
     }
-    return { startMs, endMs };
+    const brakingG = restG - getMean(boot.forceXG, startMs, endMs);
+    const speedLossMps = (brakingG * GRAVITY_MPS2 * (endMs - startMs)) / 1000;
+    return speedLossMps > MIN_SPEED_LOSS_MPS ? { startMs, endMs } : null;
 }

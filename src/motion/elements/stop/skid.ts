@@ -35,7 +35,7 @@ const MIN_SIDEWAYS_BRAKING_G = 0.08;
 const MIN_SPEED_LOSS_MPS = 0.5;
 const BRAKING_LEAD_MS = 200;
 /** A wedge skids on its inside edge; a foot that comes back after a push lands flat. */
-const MIN_WEDGE_EDGE_DEG = { silence: 1.5, brakingDrop: 1.5, release: 3 };
+const MIN_WEDGE_EDGE_DEG = { silence: 2, brakingDrop: 2, release: 3 };
 /** Beyond these a boot is dragged on its side, as in a lunge, or is off the ice. */
 const MAX_EDGE_DEG = { sideways: 55, other: 42 };
 const MAX_PITCH_DEG = 8;
@@ -66,11 +66,17 @@ export function findEnding(signals: MotionSignals, stance: Stance): Ending | nul
 }
 
 function isBraking(stance: Stance, { startMs, endMs }: TimeRange, ending: Ending): boolean {
-    const minBrakingG = stance.isSideways ? MIN_SIDEWAYS_BRAKING_G : MIN_BRAKING_G[ending];
+    const { boots } = stance;
+    const brakingG = getBrakingG(boots, startMs, endMs);
+    if (stance.isSideways) {
+        // Leaving a circle also turns both boots, but its sideways force fades with the turn.
+        const speedLossMps = getSpeedLossMps(boots, startMs, endMs);
+        return brakingG > MIN_SIDEWAYS_BRAKING_G && speedLossMps > MIN_SPEED_LOSS_MPS;
+    }
+    const speedLossMps = getSpeedLossMps(boots, startMs - BRAKING_LEAD_MS, endMs);
     return (
-        getBrakingG(stance.boots, startMs, endMs) > minBrakingG &&
-        (ending === 'silence' ||
-            getSpeedLossMps(stance.boots, startMs - BRAKING_LEAD_MS, endMs) > MIN_SPEED_LOSS_MPS)
+        brakingG > MIN_BRAKING_G[ending] &&
+        (ending === 'silence' || speedLossMps > MIN_SPEED_LOSS_MPS)
     );
 }
 
