@@ -18,6 +18,16 @@ test('the scan waits until Bluetooth access has been granted', async () => {
     expect(result.current.status).toBe('searching');
 });
 
+test('the scan stops while the app is in the background', async () => {
+    const { wrapper, services, setAppState } = await startPairedApp();
+    const { result } = renderHook(() => useSensorScan(), { wrapper });
+    await act(services.sensors.actions.requestAccess);
+
+    act(() => setAppState('background'));
+
+    expect(result.current.status).toBe('idle');
+});
+
 test('swapping feet after a wrong foot starts the toe-lift check over', async () => {
     const { wrapper, services, link } = await startPairedApp();
     const { result } = renderHook(() => useToeLiftCheck('left'), { wrapper });

@@ -12,6 +12,7 @@ import {
     type ToeLiftStatus,
 } from '@/stores/sensor-store';
 
+import { useIsAppActive } from './use-is-app-active';
 import { useServices } from './use-services';
 
 export function usePairedSensors(): PairedSensors {
@@ -37,10 +38,11 @@ export function useSensorActions() {
     return useServices().sensors.actions;
 }
 
-/** Scans while mounted and enabled, once Bluetooth is ready. It never asks for access. */
+/** Scans while enabled and in the foreground, once Bluetooth is ready. Never asks for access. */
 export function useSensorScan(isEnabled = true): SensorScan {
     const { sensors } = useServices();
-    const isScanning = useBluetoothStatus() === 'ready' && isEnabled;
+    const isAppActive = useIsAppActive();
+    const isScanning = useBluetoothStatus() === 'ready' && isEnabled && isAppActive;
     useEffect(() => (isScanning ? sensors.startScan() : undefined), [isScanning, sensors]);
     return useStore(sensors.store, (state) => state.scan);
 }

@@ -1,14 +1,12 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { createQueryClient } from '@/hooks/query-client';
-import { ServicesContext } from '@/hooks/use-services';
 import { startAppServices } from '@/services/app-services';
 
 import { createDevPlatform } from '../../dev/dev-platform';
 import { resetDatabases } from './expo-sqlite';
 import { resetStores } from './mmkv';
+import { createProviders } from './providers';
 import {
     advanceTime,
     createFeedbackPlayerStub as mockCreateFeedbackPlayer,
@@ -26,21 +24,19 @@ export async function startPairedApp() {
     resetDatabases();
     resetStores();
     const addAppStateListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+    AppState.currentState = 'active';
     const devPlatform = createDevPlatform();
     const services = await startAppServices(devPlatform.platform);
-    const setAppState: (state: AppStateStatus) => void = addAppStateListener.mock.calls[0][1];
     await pairSensors(services.sensors);
     const queryClient = createQueryClient({ onMutationError: jest.fn() });
+    const wrapper = createProviders(services, queryClient);
 
-    function Providers({ children }: PropsWithChildren) {
-        return (
-            <ServicesContext value={services}>
-                <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-            </ServicesContext>
-        );
+    function setAppState(state: AppStateStatus): void {
+        AppState.currentState = state;
+        for (const [, listener] of addAppStateListener.mock.calls) listener(state);
     }
 
-    return { ...devPlatform, services, setAppState, wrapper: Providers };
+    return { ...devPlatform, services, setAppState, wrapper };
 }
 
 /** `startPairedApp` with a running session that has finished its calibration. */

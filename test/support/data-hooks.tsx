@@ -1,13 +1,11 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import type { PropsWithChildren } from 'react';
 
 import { createQueryClient } from '@/hooks/query-client';
-import { ServicesContext } from '@/hooks/use-services';
 import type { AppServices } from '@/services/app-services';
 
 import { createTestDatabase } from './database';
 import { createTestFlagStore } from './flags';
+import { createProviders } from './providers';
 import { NOW_MS } from './records';
 
 /** Providers for `renderHook`, with only the services that the data hooks use. */
@@ -19,16 +17,9 @@ export async function createHookHarness() {
     const services = { database, flags, clock, session } as unknown as AppServices;
     const onMutationError = jest.fn();
     const queryClient = createQueryClient({ onMutationError });
+    const wrapper = createProviders(services, queryClient);
 
-    function Providers({ children }: PropsWithChildren) {
-        return (
-            <ServicesContext value={services}>
-                <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-            </ServicesContext>
-        );
-    }
-
-    return { database, flags, clock, session, queryClient, onMutationError, wrapper: Providers };
+    return { database, flags, clock, session, queryClient, onMutationError, wrapper };
 }
 
 export type HookHarness = Awaited<ReturnType<typeof createHookHarness>>;

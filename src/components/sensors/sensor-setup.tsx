@@ -1,9 +1,9 @@
 import BatteryLow from 'lucide-react-native/icons/battery-low';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FEET, type Foot } from '@/catalog/terms';
-import { useBluetoothStatus, usePairedSensors } from '@/hooks/use-sensors';
+import { useBluetoothStatus, usePairedSensors, useSensorActions } from '@/hooks/use-sensors';
 
 import { Banner } from '../layout/banner';
 import { HStack } from '../primitives/stack';
@@ -20,10 +20,18 @@ export function SensorSetup() {
     const { t } = useTranslation();
     const bluetoothStatus = useBluetoothStatus();
     const sensors = usePairedSensors();
+    const { reconnectSensors } = useSensorActions();
     const [menuFoot, setMenuFoot] = useState<Foot | null>(null);
     const [toeLiftFoot, setToeLiftFoot] = useState<Foot | null>(null);
     const menuSensor = menuFoot && sensors[menuFoot];
     const isReady = bluetoothStatus === 'ready';
+
+    // A skater comes here after switching a sensor on, and the nearby list omits paired ones.
+    useEffect(() => {
+        if (isReady) {
+            reconnectSensors();
+        }
+    }, [isReady, reconnectSensors]);
 
     return (
         <>

@@ -100,3 +100,16 @@ test('a forgotten sensor is offered for pairing again', async () => {
 
     expect(getControl('Connect Skate sensor 4F2A')).toBeOnTheScreen();
 });
+
+test('opening Sensors connects a paired sensor that was switched on late', async () => {
+    getLink().dropSensor('left');
+    await seedSkater({ feet: ['left'] });
+    await launchApp();
+    await advanceTime(61_000);
+    getLink().restoreSensors();
+
+    await press('Connect a sensor to start');
+    await advanceTime(2000);
+
+    expect(getControl(/^Left skate/)).toHaveTextContent(/86%Connected/);
+});
