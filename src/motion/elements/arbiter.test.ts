@@ -104,3 +104,9 @@ test('a turn waits for a spin that started right after it', () => {
 
     expect(accepted).toEqual([]);
 });
+
+test('the edge after an unrecognized turn is still its exit', () => {
+    expect(arbitrate(createItem('turn', 0, 500, false), createItem('glide', 600, 3000))).toEqual([
+        'turn',
+    ]);
+});

@@ -45,10 +45,10 @@ function getReachMs(family: Family, lower: Family): number {
     return isRotational(family) && (lower === 'turn' || lower === 'glide') ? LINK_MS : 0;
 }
 
-/** An unrecognized stop or turn is more likely a side effect of the recognized element. */
+/** An unrecognized stop, turn or set is more likely a side effect of a recognized one. */
 function outranks(a: Contender, b: Contender): boolean {
-    const isComparable = a.isRecognized === b.isRecognized;
-    if (!isComparable && !isRotational(a.family) && !isRotational(b.family)) return a.isRecognized;
+    const areRivals = [a, b].every(({ family }) => !isRotational(family) && family !== 'glide');
+    if (areRivals && a.isRecognized !== b.isRecognized) return a.isRecognized;
     return PRIORITY.indexOf(a.family) < PRIORITY.indexOf(b.family);
 }
 

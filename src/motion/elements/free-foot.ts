@@ -7,9 +7,10 @@ const HANGING_PITCH_DEG = 10;
 /** Only a blade on the ice vibrates, but a looser strap alone can double a sensor's reading. */
 const EQUAL_VIBRATION_RATIO = 1.8;
 const FREE_VIBRATION_RATIO = 3.2;
-/** A free foot is also quiet in itself, whatever the other sensor reads. */
+/** A free foot is usually quiet in itself too, so a contrast between loud boots counts less. */
 const QUIET_VIBRATION_G = 0.01;
 const GLIDING_VIBRATION_G = 0.025;
+const LOUD_EVIDENCE_LOSS = 0.55;
 /** Sensor noise, added to both boots so that two quiet boots compare as equal. */
 const VIBRATION_FLOOR_G = 0.005;
 
@@ -33,8 +34,8 @@ function getLiftEvidence(boot: BootContact, other: BootContact | undefined): num
     if (!other || pitchDeg < -LEVEL_PITCH_DEG) return pitchEvidence;
     const ratio = (other.vibrationG + VIBRATION_FLOOR_G) / (boot.vibrationG + VIBRATION_FLOOR_G);
     const contrast = getRamp(ratio, EQUAL_VIBRATION_RATIO, FREE_VIBRATION_RATIO);
-    const quietness = 1 - getRamp(boot.vibrationG, QUIET_VIBRATION_G, GLIDING_VIBRATION_G);
-    return Math.max(pitchEvidence, contrast * quietness);
+    const loudness = getRamp(boot.vibrationG, QUIET_VIBRATION_G, GLIDING_VIBRATION_G);
+    return Math.max(pitchEvidence, contrast * (1 - LOUD_EVIDENCE_LOSS * loudness));
 }
 
 function getContact(boot: BootSignals, startMs: number, endMs: number): BootContact {

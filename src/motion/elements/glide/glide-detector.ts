@@ -23,14 +23,14 @@ const STEPPING_OSCILLATION_DPS = 35;
 const UNSEEN_LIFT_MS = 200;
 const MIN_HOLD_MS = 2000;
 /** The glide of a stroke can last as long, but is shorter than this and curves less. */
-const MAX_STROKE_GLIDE_MS = 2200;
+const MAX_STROKE_GLIDE_MS = 2400;
 const MAX_STROKE_CURVE_DEG = 70;
 /** In stroking, the gliding boot has pushed within the first time or pushes within the second. */
 const PUSH_BEFORE_MS = 2000;
 const PUSH_AFTER_MS = 800;
 const MIN_PUSH_RATE_DPS = 60;
 /** An edge whose curve goes on turns less than this within `PUSH_AFTER_MS`. */
-const MIN_TURN_DEG = 95;
+const MIN_TURN_DEG = 80;
 /** Longer holds are reported in parts, because the signals do not remember more. */
 const MAX_HOLD_MS = 30_000;
 

@@ -13,15 +13,15 @@ import {
 } from './turn-geometry';
 
 /** The mean of both boots passes this even in a mohawk, whose feet turn one after the other. */
-const TRIGGER_RATE_DPS = 90;
+const TRIGGER_RATE_DPS = 82;
 /** A peak is judged when no higher one has followed for this long. */
 const SETTLE_MS = 1200;
 /** Each boot turns within this time of the body's peak. */
 const FOOT_SEARCH_MS = 1000;
-/** Below the slowest turn of a beginner, above the swing of a slow stroke or crossover. */
-const MIN_PEAK_RATE_DPS = 125;
+/** Each boot passes this in a beginner's slowest turn, and no held edge does. */
+const MIN_PEAK_RATE_DPS = 115;
 /** Rotation that goes on at this share of the peak is a pivot or a spin, not a turn. */
-const MAX_EDGE_RATE_SHARE = 0.6;
+const MAX_EDGE_RATE_SHARE = 0.5;
 /** Half a revolution less the error; a hockey stop or a slalom curve turns about 90°. */
 const MIN_STEP_DEG = 130;
 /** The part of the step that the curve does not explain; crossovers have little of it. */
@@ -53,7 +53,7 @@ function findTurnCore(view: MotionSignals, peakMs: number): TurnCore | null {
         findCusp(boot, peakMs - FOOT_SEARCH_MS, peakMs + FOOT_SEARCH_MS),
     );
     const peakRateDps = Math.max(...cusps.map((cusp) => cusp.peakRateDps));
-    if (peakRateDps < MIN_PEAK_RATE_DPS) return null;
+    if (cusps.some((cusp) => cusp.peakRateDps < MIN_PEAK_RATE_DPS)) return null;
     const core = {
         coreStartMs: Math.min(...cusps.map((cusp) => cusp.startMs)),
         coreEndMs: Math.max(...cusps.map((cusp) => cusp.endMs)),
