@@ -8,7 +8,7 @@ import type { BluetoothStatus, DiscoveredSensor } from '@/services/sensors/senso
  * - `reconnecting`: the frames have stopped and the retry window is still open.
  * - `disconnected`: no retries are running.
  */
-export type SensorConnection = 'connecting' | 'connected' | 'reconnecting' | 'disconnected';
+export type ConnectionStatus = 'connecting' | 'connected' | 'reconnecting' | 'disconnected';
 
 export interface PairedSensor {
     id: string;
@@ -17,7 +17,7 @@ export interface PairedSensor {
     firmware: string | null;
     batteryPct: number | null;
     isBatteryLow: boolean;
-    connection: SensorConnection;
+    connection: ConnectionStatus;
     isToeLiftChecked: boolean;
 }
 

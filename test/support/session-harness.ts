@@ -81,7 +81,7 @@ export function createFeedbackPlayerStub(): jest.Mocked<FeedbackPlayer> {
         prepare: jest.fn(),
         playDetection: jest.fn(),
         playItemCompleted: jest.fn(),
-        playSensorLost: jest.fn(),
+        playWarning: jest.fn(),
         release: jest.fn(),
     };
 }

@@ -25,7 +25,7 @@ export interface FeedbackPlayer {
     playDetection(feedback: DetectionFeedback): void;
     /** Directly after `playDetection`, it replaces the score tone and keeps the spoken line. */
     playItemCompleted(): void;
-    playSensorLost(): void;
+    playWarning(): void;
     /** Stops all sound and frees the native players. The player remains usable. */
     release(): void;
 }
@@ -48,7 +48,7 @@ export function createFeedbackPlayer(): FeedbackPlayer {
             void runOptional(() => notificationAsync(NotificationFeedbackType.Success));
             void runOptional(() => tones.play('itemCompleted'));
         },
-        playSensorLost() {
+        playWarning() {
             void runOptional(() => notificationAsync(NotificationFeedbackType.Warning));
             void runOptional(speaker.cancel);
             void runOptional(() => tones.play('sensorLost'));

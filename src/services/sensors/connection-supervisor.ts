@@ -1,4 +1,4 @@
-import type { SensorConnection } from '@/stores/sensor-store';
+import type { ConnectionStatus } from '@/stores/sensor-store';
 
 import type { Clock } from '../platform-services';
 import type { SensorInfo, SensorLink } from './sensor-link';
@@ -16,7 +16,7 @@ interface SupervisorOptions {
     sensorId: string;
     link: Pick<SensorLink, 'connect' | 'disconnect'>;
     clock: Clock;
-    onStatusChange: (status: SensorConnection) => void;
+    onStatusChange: (status: ConnectionStatus) => void;
     onConnect: (info: SensorInfo) => void;
 }
 
@@ -25,7 +25,7 @@ interface SupervisorOptions {
  * background, so the caller invokes `checkDeadlines` on every event and each check reads the clock.
  */
 export class ConnectionSupervisor {
-    status: SensorConnection = 'disconnected';
+    status: ConnectionStatus = 'disconnected';
     private isLinkOpen = false;
     private windowStartMs = 0;
     private lastAttemptMs = -Infinity;
@@ -110,7 +110,7 @@ export class ConnectionSupervisor {
         onConnect(info);
     }
 
-    private setStatus(status: SensorConnection): void {
+    private setStatus(status: ConnectionStatus): void {
         if (status === this.status) return;
         this.status = status;
         this.options.onStatusChange(status);

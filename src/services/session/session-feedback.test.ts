@@ -91,10 +91,10 @@ test('a lost sensor sounds at the banner and again at the pause', async () => {
     link.dropSensor('left');
 
     await advanceTime(30_000);
-    expect(feedbackPlayer.playSensorLost).toHaveBeenCalledTimes(1);
+    expect(feedbackPlayer.playWarning).toHaveBeenCalledTimes(1);
 
     await advanceTime(31_000);
-    expect(feedbackPlayer.playSensorLost).toHaveBeenCalledTimes(2);
+    expect(feedbackPlayer.playWarning).toHaveBeenCalledTimes(2);
 });
 
 test('a sensor lost during a pause makes no sound', async () => {
@@ -104,7 +104,7 @@ test('a sensor lost during a pause makes no sound', async () => {
     link.dropSensor('left');
     await advanceTime(61_000);
 
-    expect(feedbackPlayer.playSensorLost).not.toHaveBeenCalled();
+    expect(feedbackPlayer.playWarning).not.toHaveBeenCalled();
 });
 
 test('a pause for a failed write sounds the warning', async () => {
@@ -113,5 +113,5 @@ test('a pause for a failed write sounds the warning', async () => {
 
     await detectElement();
 
-    expect(feedbackPlayer.playSensorLost).toHaveBeenCalledTimes(1);
+    expect(feedbackPlayer.playWarning).toHaveBeenCalledTimes(1);
 });

@@ -29,7 +29,7 @@ export function createSessionFeedback(player: FeedbackPlayer, flags: FlagStore) 
         },
         /** For a lost sensor and an automatic pause, which both need the skater at the phone. */
         playWarning(): void {
-            if (flags.get('isSoundOn')) player.playSensorLost();
+            if (flags.get('isSoundOn')) player.playWarning();
         },
     };
 }

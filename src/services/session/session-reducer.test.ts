@@ -1,4 +1,4 @@
-import type { SensorConnection } from '@/stores/sensor-store';
+import type { ConnectionStatus } from '@/stores/sensor-store';
 
 import {
     getActiveMs,
@@ -13,7 +13,7 @@ import {
 type SimpleEventType = Exclude<SessionEvent['type'], 'footCalibrated'>;
 type Step = [type: SimpleEventType, nowMs: number, sensors?: SessionContext['sensors']];
 
-function buildSensors(left: SensorConnection, right: SensorConnection): SessionContext['sensors'] {
+function buildSensors(left: ConnectionStatus, right: ConnectionStatus): SessionContext['sensors'] {
     return [
         { id: 'L', foot: 'left', connection: left },
         { id: 'R', foot: 'right', connection: right },

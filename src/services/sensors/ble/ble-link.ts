@@ -3,13 +3,14 @@ import { BleError, BleErrorCode, type BleManager } from 'react-native-ble-plx';
 
 import type { Clock } from '@/services/platform-services';
 import { runOptional } from '@/services/platform/promises';
+import { subscribe } from '@/services/subscribe';
 
 import type { FrameListener, LinkEvent, SensorLink } from '../sensor-link';
+import { createBleScanner } from './ble-scanner';
 import { createBluetoothAdapter } from './bluetooth-adapter';
 import { requestBluetoothPermissions } from './bluetooth-permissions';
 import { createDeviceConnector } from './device-connector';
 import { SensorConnection } from './sensor-connection';
-import { createSensorScanner } from './sensor-scanner';
 
 const DEFAULT_CONNECT_TIMEOUT_MS = 10_000;
 const REDISCOVERY_SCAN_DURATION_MS = 5000;
@@ -24,7 +25,7 @@ export function createBleLink(createManager: () => BleManager, clock: Clock): Se
         emitter.emit('state', { type: 'bluetoothStatus', status });
         scanner.updateScan();
     });
-    const scanner = createSensorScanner(adapter, clock);
+    const scanner = createBleScanner(adapter, clock);
     const connector = createDeviceConnector(adapter);
 
     function getStatus() {
@@ -83,15 +84,9 @@ export function createBleLink(createManager: () => BleManager, clock: Clock): Se
             connections.get(sensorId)?.close();
             return connector.waitForCancellation(sensorId);
         },
-        onFrame(listener) {
-            const handleFrames = (parameters: Parameters<FrameListener>) => listener(...parameters);
-            emitter.on('frames', handleFrames);
-            return () => emitter.off('frames', handleFrames);
-        },
-        onState(listener) {
-            emitter.on('state', listener);
-            return () => emitter.off('state', listener);
-        },
+        onFrame: (listener) =>
+            subscribe(emitter, 'frames', (parameters) => listener(...parameters)),
+        onState: (listener) => subscribe(emitter, 'state', listener),
         battery: getBatteryPct,
     };
 }

@@ -28,7 +28,7 @@ function readAdvertisement(device: Device): DiscoveredSensor | null {
 }
 
 /** Shares one native scan between all listeners and keeps its starts within Android's limit. */
-export function createSensorScanner(adapter: BluetoothAdapter, clock: Clock) {
+export function createBleScanner(adapter: BluetoothAdapter, clock: Clock) {
     const listeners = new Set<SensorListener>();
     let startTimesMs: number[] = [];
     let isScanning = false;
