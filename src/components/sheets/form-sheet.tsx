@@ -12,7 +12,12 @@ interface FormSheetProps extends Omit<SheetProps, 'isPersistent'> {
     onSubmit: () => void;
 }
 
-/** A sheet with a submit button. It asks before it discards edits. */
+/**
+ * A sheet with a submit button. It asks before it discards edits.
+ *
+ * Wrap each text input in a `Controller`. The sheet's portal delivers `children` one commit late,
+ * and a phone resets the text and the cursor of an input whose `value` lags behind a keystroke.
+ */
 export function FormSheet({
     submitLabel,
     isDirty,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { TextField } from '../forms/text-field';
@@ -30,19 +30,25 @@ export function NameSheet<Name>({
         defaultValues: { name: initialName },
         resolver: zodResolver(z.object({ name: rule }), undefined, { raw: true }),
     });
-    const { field, fieldState } = useController({ control, name: 'name' });
+    const { isDirty } = useFormState({ control });
     const submitName = handleSubmit(({ name }) => onSubmit(rule.parse(name)));
 
     return (
-        <FormSheet {...sheetProps} isDirty={fieldState.isDirty} onSubmit={submitName}>
-            <TextField
-                label={label}
-                characterLimit={characterLimit}
-                field={field}
-                fieldState={fieldState}
-                autoCapitalize="words"
-                returnKeyType="done"
-                onSubmitEditing={() => submitName()}
+        <FormSheet {...sheetProps} isDirty={isDirty} onSubmit={submitName}>
+            <Controller
+                control={control}
+                name="name"
+                render={({ field, fieldState }) => (
+                    <TextField
+                        label={label}
+                        characterLimit={characterLimit}
+                        field={field}
+                        fieldState={fieldState}
+                        autoCapitalize="words"
+                        returnKeyType="done"
+                        onSubmitEditing={() => submitName()}
+                    />
+                )}
             />
         </FormSheet>
     );

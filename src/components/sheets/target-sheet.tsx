@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { targetAttemptsRule } from '@/helpers/input-rules';
@@ -29,7 +29,6 @@ export function TargetSheet({
         defaultValues: { targetAttempts: String(initialTarget) },
         resolver: zodResolver(targetSchema),
     });
-    const { field, fieldState } = useController({ control, name: 'targetAttempts' });
 
     return (
         <FormSheet
@@ -37,7 +36,13 @@ export function TargetSheet({
             isDirty={false}
             onSubmit={handleSubmit(({ targetAttempts }) => onSubmit(targetAttempts))}
         >
-            <TargetField field={field} fieldState={fieldState} />
+            <Controller
+                control={control}
+                name="targetAttempts"
+                render={({ field, fieldState }) => (
+                    <TargetField field={field} fieldState={fieldState} />
+                )}
+            />
         </FormSheet>
     );
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
@@ -45,28 +45,39 @@ export function ItemSheet({ item, position, commands, onClose }: ItemSheetProps)
             manualDone: item.manualDone,
         },
     });
-    const target = useController({ control, name: 'targetAttempts' });
-    const note = useController({ control, name: 'note' });
+    const { isDirty } = useFormState({ control });
     const manualDone = useController({ control, name: 'manualDone' });
 
     return (
         <FormSheet
             title={getTechnique(item.techniqueId).name}
-            isDirty={note.formState.isDirty}
+            isDirty={isDirty}
             isBusy={updateItem.isPending}
             onClose={onClose}
             onSubmit={handleSubmit((changes) =>
                 updateItem.mutate({ id: item.id, ...changes }, { onSuccess: onClose }),
             )}
         >
-            <TargetField field={target.field} fieldState={target.fieldState} />
-            <TextField
-                multiline
-                label={t('editor.note')}
-                placeholder={t('editor.notePlaceholder')}
-                characterLimit={MAX_NOTE_LENGTH}
-                field={note.field}
-                fieldState={note.fieldState}
+            <Controller
+                control={control}
+                name="targetAttempts"
+                render={({ field, fieldState }) => (
+                    <TargetField field={field} fieldState={fieldState} />
+                )}
+            />
+            <Controller
+                control={control}
+                name="note"
+                render={({ field, fieldState }) => (
+                    <TextField
+                        multiline
+                        label={t('editor.note')}
+                        placeholder={t('editor.notePlaceholder')}
+                        characterLimit={MAX_NOTE_LENGTH}
+                        field={field}
+                        fieldState={fieldState}
+                    />
+                )}
             />
             <VStack>
                 <SwitchRow
