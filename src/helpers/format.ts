@@ -30,7 +30,7 @@ export function formatSeconds(durationMs: number): string {
     return dayjs.duration(durationMs).asSeconds().toFixed(1);
 }
 
-/** Follows the phone's 12-hour or 24-hour convention. */
+/** Follows the 12-hour or 24-hour convention of the phone's locale. */
 export function formatTimeOfDay(timeMs: number): string {
     return new Date(timeMs).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 }

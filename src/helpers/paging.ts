@@ -4,7 +4,7 @@ interface PagedQuery {
     fetchNextPage: () => unknown;
 }
 
-/** Waits out a running fetch, which `fetchNextPage` would cancel. */
+/** Does nothing during a fetch, which `fetchNextPage` would cancel. */
 export function loadNextPage(query: PagedQuery): void {
     if (query.hasNextPage && !query.isFetching) {
         query.fetchNextPage();
