@@ -1,5 +1,6 @@
 import { TECHNIQUES } from '@/catalog/techniques';
 import { SKILL_LEVELS, type TechniqueId } from '@/catalog/terms';
+import { getAverage } from '@/motion/signals/list-statistics';
 import { getCorrection } from '@/scoring/tips';
 
 import { scoreElement } from '../analyze/describe-attempt';
@@ -11,7 +12,7 @@ import { FAULT_SUBSCORES, type FaultId } from '../simulator/faults';
 import { simulateActivity, simulateCircle, simulateElement } from '../simulator/simulate-element';
 import { getChoreography } from '../simulator/techniques/choreographies';
 import { createShareRow, type ReportRow } from './report';
-import { getMean, getRootMeanSquare, listSeeds } from './statistics';
+import { getRootMeanSquare, listSeeds } from './statistics';
 
 const ACTIVITY_SEEDS = listSeeds(301, 20);
 const CIRCLE_SEEDS = listSeeds(401, 10);
@@ -51,7 +52,7 @@ function getCircleErrorDeg(seed: number): number {
 }
 
 function createCircleRow(): ReportRow {
-    const errorDeg = getMean(CIRCLE_SEEDS.map(getCircleErrorDeg));
+    const errorDeg = getAverage(CIRCLE_SEEDS.map(getCircleErrorDeg));
     const measure = 'Edge angle RMSE on 20 s circles at 20° lean';
     return { measure, value: `${errorDeg.toFixed(2)}°`, target: '≤ 1.5°', isMet: errorDeg <= 1.5 };
 }
@@ -89,7 +90,8 @@ function isFaultVisible(
     });
     const tipCount = pairs.filter(({ hasTip }) => hasTip).length;
     return (
-        getMean(pairs.map(({ drop }) => drop)) >= MIN_SUBSCORE_DROP && tipCount >= pairs.length / 2
+        getAverage(pairs.map(({ drop }) => drop)) >= MIN_SUBSCORE_DROP &&
+        tipCount >= pairs.length / 2
     );
 }
 
@@ -102,14 +104,9 @@ function createFaultRow(): ReportRow {
         }));
     });
     const hiddenNames = results.filter(({ isVisible }) => !isVisible).map(({ name }) => name);
-    for (const name of hiddenNames) console.log(`Fault without its subscore or tip: ${name}`);
-    const visibleCount = results.length - hiddenNames.length;
-    return createShareRow(
-        'Faults that lower their subscore and raise their tip',
-        visibleCount,
-        results.length,
-        100,
-    );
+    const measure = 'Faults that lower their subscore and raise their tip';
+    const row = createShareRow(measure, results.length - hiddenNames.length, results.length, 100);
+    return { ...row, note: hiddenNames.length > 0 ? `not ${hiddenNames.join(', ')}` : undefined };
 }
 
 /** Single simulated movements. */

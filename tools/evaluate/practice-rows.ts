@@ -1,5 +1,6 @@
 import { getTechnique } from '@/catalog/techniques';
 import type { Family, SkillLevel } from '@/catalog/terms';
+import { getAverage } from '@/motion/signals/list-statistics';
 
 import { detectElements } from '../analyze/detect-elements';
 import type { ElementLabel } from '../simulator/recording';
@@ -7,7 +8,7 @@ import { HARSH_SENSORS, TYPICAL_SENSORS } from '../simulator/sensors/conditions'
 import { streamPractice, type PracticeOptions } from '../simulator/simulate-practice';
 import { computeF1Scores, isCorrect, isFalseAttempt, matchLabels, type Outcome } from './outcomes';
 import { createShareRow, type ReportRow } from './report';
-import { getMean, getPercentile, listSeeds } from './statistics';
+import { getPercentile, listSeeds } from './statistics';
 
 const PRACTICE_MINUTES = 20;
 const PRACTICE_SEEDS = { beginner: listSeeds(101, 6), advanced: listSeeds(201, 6) };
@@ -53,7 +54,7 @@ function getAccuracyPct(outcomes: Outcome[]): number {
 }
 
 function getMacroF1(outcomes: Outcome[]): number {
-    return getMean(computeF1Scores(outcomes).map(({ f1 }) => f1));
+    return getAverage(computeF1Scores(outcomes).map(({ f1 }) => f1));
 }
 
 function createLevelRows(level: SkillLevel, practices: PracticeOutcome[][]): ReportRow[] {

@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { getRollDeg } from '@/motion/orientation/orientation-filter';
+import { getAverage } from '@/motion/signals/list-statistics';
 
 import { detectElements } from '../analyze/detect-elements';
 import { computeEdgeAngles } from '../analyze/edge-angles';
@@ -9,7 +10,7 @@ import { readCsvFile } from '../csv/files';
 import { parseFoot, parseRecording } from '../csv/recording';
 import { parseTable } from '../csv/table';
 import type { ReportRow } from './report';
-import { getMean, getRootMeanSquare } from './statistics';
+import { getRootMeanSquare } from './statistics';
 
 const ORIENTATION_COLUMNS = ['timestamp_ms', 'foot', 'q_w', 'q_x', 'q_y', 'q_z'] as const;
 
@@ -60,7 +61,7 @@ function getRollErrorDeg(file: string): number {
 export function evaluateOrientation(directory: string): ReportRow[] {
     const errorsDeg = listCsvFiles(directory).map(getRollErrorDeg);
     if (errorsDeg.length === 0) return [];
-    const meanDeg = getMean(errorsDeg);
+    const meanDeg = getAverage(errorsDeg);
     const value = `${meanDeg.toFixed(2)}° (${errorsDeg.map((error) => error.toFixed(2)).join(', ')})`;
     return [
         { measure: 'Roll RMSE, mean of the trials', value, target: '≤ 1.0°', isMet: meanDeg <= 1 },

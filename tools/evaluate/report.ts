@@ -5,6 +5,7 @@ export interface ReportRow {
     isMet: boolean;
     /** Set where a known miss has a limit of its own. Otherwise a miss is a regression. */
     hasRegressed?: boolean;
+    note?: string;
 }
 
 export function isRegression(row: ReportRow): boolean {
@@ -30,8 +31,14 @@ export function formatTable(lines: string[][]): string {
 }
 
 export function formatReport(title: string, rows: ReportRow[]): string {
-    const lines = rows.map((row) => [row.measure, row.value, row.target, getStatus(row)]);
-    return `${formatTable([[title, 'Measured', 'Target', ''], ...lines])}\n`;
+    const lines = rows.map((row) => [
+        row.measure,
+        row.value,
+        row.target,
+        getStatus(row),
+        row.note ?? '',
+    ]);
+    return `${formatTable([[title, 'Measured', 'Target', '', ''], ...lines])}\n`;
 }
 
 function formatShare(count: number, total: number): string {

@@ -1,9 +1,7 @@
-export function getMean(values: number[]): number {
-    return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
+import { getAverage } from '@/motion/signals/list-statistics';
 
 export function getRootMeanSquare(values: number[]): number {
-    return Math.sqrt(getMean(values.map((value) => value * value)));
+    return Math.sqrt(getAverage(values.map((value) => value * value)));
 }
 
 /** Nearest-rank percentile; NaN for no values. */

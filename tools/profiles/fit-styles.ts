@@ -1,5 +1,6 @@
 import type { ProfileStyle } from '@/catalog/profiles';
 import type { Quantities } from '@/motion/elements/element-family';
+import { getAverage } from '@/motion/signals/list-statistics';
 
 /** Enough for slow and fast skaters, each in two variants such as the left and the right foot. */
 const MAX_STYLE_COUNT = 4;
@@ -11,10 +12,6 @@ const ITERATION_COUNT = 20;
 const SPREAD_INFLATION = 1.25;
 const SIGNIFICANT_DIGITS = 3;
 
-function getMean(values: number[]): number {
-    return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 function roundValue(value: number): number {
     return Number(value.toPrecision(SIGNIFICANT_DIGITS));
 }
@@ -25,8 +22,8 @@ function fitStyle(samples: Quantities[], minSpreads: Quantities): ProfileStyle {
     for (const [name, minSpread] of Object.entries(minSpreads)) {
         const values = samples.flatMap((sample) => sample[name] ?? []);
         if (values.length === 0 || values.length < samples.length / 2) continue;
-        const mean = getMean(values);
-        const deviation = Math.sqrt(getMean(values.map((value) => (value - mean) ** 2)));
+        const mean = getAverage(values);
+        const deviation = Math.sqrt(getAverage(values.map((value) => (value - mean) ** 2)));
         const spread = Math.max(minSpread, SPREAD_INFLATION * deviation);
         style[name] = [roundValue(mean), roundValue(spread)];
     }

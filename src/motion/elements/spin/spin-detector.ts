@@ -1,6 +1,11 @@
 import type { MotionSignals } from '../../signals/motion-signals';
 import type { Candidate, Detector } from '../element-family';
-import { describeRotation, getHeadingChangeDeg, getLatestYawRateDps } from '../rotation';
+import {
+    describeRotation,
+    getHeadingChangeDeg,
+    getLatestYawRateDps,
+    getMeanYawRateDps,
+} from '../rotation';
 
 /** Above the tightest curve that a skater holds, and half of the slowest sustained spin. */
 const SPINNING_RATE_DPS = 110;
@@ -13,6 +18,21 @@ const MIN_DURATION_MS = 1400;
 /** A skater cannot spin for longer than the signals remember. */
 const MAX_DURATION_MS = 35_000;
 const ENTRY_MS = 300;
+/** The entry edge turns at less than this share of the spin's mean rate, and never faster than this. */
+const ENTRY_RATE_SHARE = 0.45;
+const MAX_ENTRY_RATE_DPS = 220;
+const ENTRY_STEP_MS = 80;
+
+/** Skips the entry edge, which before a fast spin curves faster than a slow spin turns. */
+function findSpinStartMs(signals: MotionSignals, startMs: number, endMs: number): number {
+    const meanRateDps = Math.abs(getMeanYawRateDps(signals, startMs, endMs));
+    const entryRateDps = Math.min(MAX_ENTRY_RATE_DPS, ENTRY_RATE_SHARE * meanRateDps);
+    let timeMs = startMs;
+    while (Math.abs(getMeanYawRateDps(signals, timeMs, timeMs + ENTRY_STEP_MS)) < entryRateDps) {
+        timeMs += ENTRY_STEP_MS;
+    }
+    return timeMs;
+}
 
 /** Finds unbroken rotation in one direction. */
 export function createSpinDetector(
@@ -25,11 +45,13 @@ export function createSpinDetector(
 
     function finish(): void {
         if (startMs === null) return;
-        const coreStartMs = startMs;
+        const rotationStartMs = startMs;
         const coreEndMs = lastSpinningMs;
         startMs = null;
-        if (coreEndMs - coreStartMs < MIN_DURATION_MS) return;
-        if (sign * getHeadingChangeDeg(signals, coreStartMs, coreEndMs) < MIN_ROTATION_DEG) return;
+        if (coreEndMs - rotationStartMs < MIN_DURATION_MS) return;
+        if (sign * getHeadingChangeDeg(signals, rotationStartMs, coreEndMs) < MIN_ROTATION_DEG)
+            return;
+        const coreStartMs = findSpinStartMs(signals, rotationStartMs, coreEndMs);
         onCandidate({
             startMs: coreStartMs - ENTRY_MS,
             endMs: coreEndMs + END_AFTER_MS,
