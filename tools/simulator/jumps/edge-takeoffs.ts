@@ -3,7 +3,7 @@ import type { Variation } from '../skater';
 import { type FootPosition, SKATING_FOOT } from '../techniques/foot-positions';
 import { getStrideLeg } from './flight';
 import type { JumpStyle } from './jump-style';
-import { chainLeg, getFreeLeg } from './leg-positions';
+import { chainLeg, getFreeLeg, interpolateLeg } from './leg-positions';
 import { buildPivot, buildTakeoffEdge, CARVING_BITE, type Takeoff } from './takeoff-phases';
 
 const MAX_CROSSED_LIFT_M = 0.08;
@@ -62,7 +62,8 @@ function drawSalchowSwing({ extension }: JumpStyle, vary: Variation): FootPositi
         { ...getFreeLeg('passing', 1), pitchDeg: hangingToeDeg },
         getFreeLeg('knee', 0.3),
     ];
-    return vary.choose([wideSwing, narrowSwing]);
+    const smallSwing = wideSwing.map((leg) => interpolateLeg(trailing, leg, 0.35));
+    return vary.choose([wideSwing, wideSwing, narrowSwing, smallSwing]);
 }
 
 /** From LBI, as the right leg swings round: in a wide arc, or from behind and close by. */
@@ -86,7 +87,11 @@ export const buildSalchowTakeoff: Takeoff = (style, vary) => {
 
 /** From RBO, with the left foot crossed in front: on the ice for some skaters, above it for others. */
 export const buildLoopTakeoff: Takeoff = (style, vary) => {
-    const liftM = Math.max(0, vary.between(-0.06, MAX_CROSSED_LIFT_M));
+    // A rushed skater has no time to set the left blade down.
+    const liftM = Math.max(
+        style.tempo < 1 ? MAX_CROSSED_LIFT_M / 2 : 0,
+        vary.between(-0.06, MAX_CROSSED_LIFT_M),
+    );
     const crossed = {
         ...SKATING_FOOT,
         forwardM: vary.between(0.25, 0.38),

@@ -23,6 +23,8 @@ import type { Takeoff } from './takeoff-phases';
 interface RotatingJump extends JumpRanges {
     /** The textbook entry comes first. */
     entries: Entry[];
+    /** Replaces `entries` where a glide has no step from which the take-off could be rushed. */
+    rushedEntries?: Entry[];
     buildTakeoff: Takeoff;
 }
 
@@ -34,7 +36,9 @@ function defineJump(jump: RotatingJump): Choreography {
         build(context) {
             const { vary } = context;
             const style = drawJumpStyle(context, jump);
-            const entry = vary.choose(jump.entries);
+            const rushedEntries =
+                context.faultId === 'rushed_entry' ? jump.rushedEntries : undefined;
+            const entry = vary.choose(rushedEntries ?? jump.entries);
             const takeoff = jump.buildTakeoff(style, vary);
             const flight = buildFlight(style, vary, takeoff[takeoff.length - 1]);
             const landing = buildLanding(style, vary);
@@ -107,6 +111,7 @@ export const JUMP_CHOREOGRAPHIES = {
     loop: defineJump({
         ...BACKWARD_TAKEOFF,
         entries: [BACKWARD_GLIDE, BACKWARD_STEP, INSIDE_THREE_TURN],
+        rushedEntries: [BACKWARD_STEP, BACKWARD_STEP, INSIDE_THREE_TURN],
         buildTakeoff: buildLoopTakeoff,
         edgeDeg: [
             [6, 13],

@@ -18,6 +18,8 @@ import {
 /** The farthest that the body travels over a planted pick. A faster skater drags it. */
 const MAX_VAULT_M = 0.6;
 const MAX_VAULT_S = 0.27;
+/** A flatter boot would set down its blade instead of its pick. */
+const PICK_PITCH_RANGE_DEG = [52, 60] as const;
 /** Beyond this the leg would not reach its boot. */
 const MAX_EXTENSION = 1.15;
 /** The body turns its left side to the pick, so a left gliding boot has to pass outside it. */
@@ -57,7 +59,7 @@ function buildVault(
         forwardM: Math.max(reach.forwardM, -0.8 * grip * style.speedMps * pivotS),
         outM: 0.13,
         turnoutDeg: pickingFoot === 'left' ? vary.between(5, 45) : vary.between(-5, 20),
-        pitchDeg: clamp(reach.pitchDeg, 28, 55),
+        pitchDeg: clamp(reach.pitchDeg, ...PICK_PITCH_RANGE_DEG),
     };
     const leaving = {
         ...SKATING_FOOT,

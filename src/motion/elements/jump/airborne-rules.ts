@@ -10,7 +10,7 @@ type Minimums = Pick<Flight, 'riseMps' | 'fallMps' | 'impactMps' | 'rotationDeg'
 /** Only a spin turns as far on the ice, so any clear rise and fall will do. */
 const FULL_TURN: Minimums = {
     rotationDeg: 240,
-    riseMps: 0.6,
+    riseMps: 0.42,
     fallMps: 1.1,
     fallG: 0.3,
     impactMps: -Infinity,

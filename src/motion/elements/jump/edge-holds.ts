@@ -64,9 +64,14 @@ function isSideBySide(signals: MotionSignals, startMs: number): boolean {
     );
 }
 
-function isOtherFootLifted(signals: MotionSignals, boot: BootSignals, startMs: number): boolean {
+type Support = 'left' | 'right' | 'both';
+
+/** The feet that carry the skater, or null while that is unclear. */
+function getSupport(signals: MotionSignals, startMs: number): Support | null {
+    if (signals.boots.length === 1) return null;
     const balance = getLiftBalance(signals, startMs, startMs + STATE_MS);
-    return (boot === signals.left ? balance : -balance) >= MIN_LIFT_EVIDENCE;
+    if (Math.abs(balance) >= MIN_LIFT_EVIDENCE) return balance > 0 ? 'left' : 'right';
+    return haveSteadyPitchGap(signals, startMs) ? 'both' : null;
 }
 
 function hasLostLanding(signals: MotionSignals, landingMs: number, timeMs: number): boolean {
@@ -75,9 +80,10 @@ function hasLostLanding(signals: MotionSignals, landingMs: number, timeMs: numbe
         landingMs + SEARCH_STEP_MS,
         timeMs + STATE_MS,
     );
-    return (
-        isSideBySide(signals, timeMs) || yawDeg > MAX_LANDING_YAW_DEG || hasFallen(signals, timeMs)
-    );
+    // A low free foot is level for a moment on its way round, but a foot that is down stays down.
+    const laterMs = Math.min(timeMs + 2 * STATE_MS, signals.endMs - STATE_MS);
+    const isTwoFooted = isSideBySide(signals, timeMs) && isSideBySide(signals, laterMs);
+    return isTwoFooted || yawDeg > MAX_LANDING_YAW_DEG || hasFallen(signals, timeMs);
 }
 
 /** The time until the free foot touches down, or the skater steps out or falls. */
@@ -89,26 +95,25 @@ export function measureLandingHoldMs(signals: MotionSignals, landingMs: number):
     return LANDING_MS;
 }
 
-/** The time since the last turn, or since the skater last stood on two feet to step or push. */
+/** The time since the last turn, step or push. */
 export function measureEntryHoldMs(
     signals: MotionSignals,
     glidingBoot: BootSignals,
     takeoffMs: number,
 ): number {
-    // The search runs backward from the take-off, which itself turns and may be on two feet.
+    // The search runs backward from the take-off, which itself turns and moves both feet.
     let hasSeenEdge = false;
-    let hasSeenOneFoot = false;
+    let edgeSupport: Support | null = null;
     const lastMs = Math.min(MAX_ENTRY_HOLD_MS, takeoffMs - signals.startMs);
     for (let holdMs = MIN_ENTRY_HOLD_MS; holdMs < lastMs; holdMs += SEARCH_STEP_MS) {
         const endMs = takeoffMs - holdMs;
         const yawRateDps = getMean(glidingBoot.yawRateDps, endMs - SLOW_STEP_MS, endMs);
         const isTurning = Math.abs(yawRateDps) > MIN_TURN_RATE_DPS;
         if (isTurning && (hasSeenEdge || holdMs > MAX_PIVOT_MS)) return holdMs;
-        const isOneFooted = isOtherFootLifted(signals, glidingBoot, endMs - STATE_MS);
-        if (hasSeenOneFoot && !isOneFooted && haveSteadyPitchGap(signals, endMs - STATE_MS))
-            return holdMs;
         hasSeenEdge ||= !isTurning;
-        hasSeenOneFoot ||= isOneFooted;
+        const support = hasSeenEdge ? getSupport(signals, endMs - STATE_MS) : null;
+        if (support && edgeSupport && support !== edgeSupport) return holdMs;
+        if (support !== 'both' || isSideBySide(signals, endMs - STATE_MS)) edgeSupport ??= support;
     }
     return MAX_ENTRY_HOLD_MS;
 }

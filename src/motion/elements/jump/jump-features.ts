@@ -3,12 +3,12 @@
  * the two boots, so that a beginner's single and a triple give about the same values.
  */
 import type { MotionSignals } from '../../signals/motion-signals';
-import { getChange, readValues } from '../../signals/statistics';
+import { getChange, getMean, readValues } from '../../signals/statistics';
 import type { ElementSpan, Quantities } from '../element-family';
-import { getRamp } from '../free-foot';
+import { getLiftBalance, getRamp } from '../free-foot';
 import { type LegActions, measureLegActions } from './leg-actions';
 import { levelBoot, type LevelledBoot } from './level-boot';
-import { getBootTravel } from './takeoff-travel';
+import { getBootTravel, isOrientationSettled } from './takeoff-travel';
 
 export const JUMP_FEATURE_SPREADS: Quantities = {
     /** None in a bunny hop, half a turn in a waltz jump, and a turn or more in the others. */
@@ -20,8 +20,8 @@ export const JUMP_FEATURE_SPREADS: Quantities = {
     entryTurnDeg: 20,
     /** Of the left boot, or the only one: 1 in a waltz jump or an axel, and -1 going backward. */
     travel: 0.26,
-    /** The right boot swings forward in a salchow, and glides backward in a loop. */
-    rightTravel: 0.65,
+    /** 1 for a take-off edge on the left foot, and 0 for the loop and the toe loop. */
+    rightFree: 0.25,
     /** The `LegActions`, from 0 to 1. */
     leftReach: 0.25,
     rightReach: 0.25,
@@ -42,7 +42,9 @@ export const JUMP_FEATURE_SPREADS: Quantities = {
 /** The entry, in ms before the take-off; the rotation of the jump itself starts after it. */
 const ENTRY_START_MS = 1800;
 const NET_ENTRY_START_MS = 1500;
+const EDGE_START_MS = 680;
 const ENTRY_END_MS = 400;
+const SWING_END_MS = 200;
 const ENTRY_TURN_MS = 600;
 const ENTRY_TURN_STEP_MS = 100;
 /** The free leg swings for this long before and after a hop. */
@@ -63,7 +65,8 @@ const DECISIVE_CLIMB_MPS = 1.5;
 const DECISIVE_STRIKE_G = 4;
 /** Below each range a leg may be swinging; above it, it picks or drives into an axel. */
 const PICK_STRIKE_RANGE_G = [1.2, 2.8] as const;
-const PICK_REACH_RANGE_DEG = [32, 55] as const;
+const PICK_REACH_RANGE_DEG = [38, 52] as const;
+const SWING_RANGE_G = [0.5, 1.1] as const;
 /** Two boots that both move less than this are alike. */
 const NOISE_PITCH_DEG = 12;
 const NOISE_CLIMB_MPS = 0.5;
@@ -93,8 +96,30 @@ function describeRotation(
 function getPickEvidence(leg: LegActions, other: LegActions): number {
     return Math.max(
         getRamp(leg.strikeG - other.strikeG, ...PICK_STRIKE_RANGE_G),
-        getRamp(leg.reachDeg - other.reachDeg, ...PICK_REACH_RANGE_DEG),
+        getRamp(leg.reachDeg, ...PICK_REACH_RANGE_DEG),
     );
+}
+
+/** From 0 to 1. A skating foot glides backward: it is not lifted, and neither swings nor picks. */
+function getRightFreeEvidence(
+    signals: MotionSignals,
+    [left, right]: LegActions[],
+    takeoffMs: number,
+): number {
+    const lift = isOrientationSettled(signals.right, takeoffMs)
+        ? getLiftBalance(signals, takeoffMs - EDGE_START_MS, takeoffMs - ENTRY_END_MS)
+        : 0;
+    // The swing of a salchow pulls the right boot inward, and a skating edge pushes it outward.
+    const swingG = getMean(
+        signals.right.leftwardAccelG,
+        takeoffMs - EDGE_START_MS,
+        takeoffMs - SWING_END_MS,
+    );
+    const swing = Math.max(
+        getRamp(swingG, ...SWING_RANGE_G),
+        getBootTravel(signals.right, takeoffMs),
+    );
+    return Math.max(lift, swing, getPickEvidence(right, left));
 }
 
 function compareLegs(left: LegActions, right: LegActions): Quantities {
@@ -150,7 +175,7 @@ export function computeJumpFeatures(signals: MotionSignals, span: ElementSpan): 
         travel: getBootTravel(signals.boots[0], takeoffMs),
         ...(legs.length === 2
             ? {
-                  rightTravel: getBootTravel(signals.right, takeoffMs),
+                  rightFree: getRightFreeEvidence(signals, legs, takeoffMs),
                   ...compareLegs(legs[0], legs[1]),
               }
             : describeLeg(legs[0])),
