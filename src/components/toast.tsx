@@ -17,6 +17,8 @@ const BOTTOM_CLEARANCE_PT = 148;
 interface ToastAction {
     label: string;
     onPress: () => void;
+    /** Called when the toast closes, but not when another toast replaces it. */
+    onHide: () => void;
 }
 
 export function showToast(message: string, action?: ToastAction): void {
@@ -26,6 +28,7 @@ export function showToast(message: string, action?: ToastAction): void {
         type: 'notice',
         text1: message,
         props: { action },
+        onHide: action?.onHide,
         visibilityTime: action ? ACTION_DURATION_MS : NOTICE_DURATION_MS,
     });
 }

@@ -4,6 +4,7 @@ export type { SessionOverview } from '@/repositories/history';
 export type { Profile } from '@/repositories/profile';
 export type { ProgressOverviewRow, TechniqueProgress } from '@/repositories/progress';
 export type { SessionSummary } from '@/repositories/session-summary';
+export type { RemovedTodoItem } from '@/repositories/todo-edits';
 export type { TodoItem, TodoList } from '@/repositories/todo-list';
 export type { TrendPoint } from '@/repositories/trends';
 

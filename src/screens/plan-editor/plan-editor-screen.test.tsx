@@ -24,6 +24,11 @@ async function listTodayItems() {
     return screen.getAllByRole('checkbox').map((item) => item.props.accessibilityLabel);
 }
 
+async function removeItem(name) {
+    await press(name);
+    await press('Remove from plan');
+}
+
 test('several techniques are added at once, in the order chosen', async () => {
     await press('Add techniques');
     await press('Edge glide', 'checkbox');
@@ -47,12 +52,30 @@ test('a screen reader action moves an item', async () => {
 });
 
 test('Undo restores a removed item with its position and count', async () => {
-    await press(/^Slalom/);
-    await press('Remove from plan');
+    await removeItem(/^Slalom/);
 
     await press('Undo');
 
     expect(await listTodayItems()).toEqual(['Slalom done, 1/3', 'Mohawk done, 0/3']);
+});
+
+test('Undo restores every item of a quick series of removals', async () => {
+    await removeItem(/^Slalom/);
+    await removeItem(/^Mohawk/);
+
+    await press('Undo');
+
+    expect(await listTodayItems()).toEqual(['Slalom done, 1/3', 'Mohawk done, 0/3']);
+});
+
+test('Undo leaves a removal whose toast has closed', async () => {
+    await removeItem(/^Slalom/);
+    await advanceTime(8000);
+    await removeItem(/^Mohawk/);
+
+    await press('Undo');
+
+    expect(await listTodayItems()).toEqual(['Mohawk done, 0/3']);
 });
 
 test('a saved note shows on Today', async () => {
@@ -108,9 +131,7 @@ test('the discard question hides the keyboard, which would cover it', async () =
 });
 
 test('a removal is announced to screen readers', async () => {
-    await press(/^Slalom/);
-
-    await press('Remove from plan');
+    await removeItem(/^Slalom/);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Slalom removed');
 });

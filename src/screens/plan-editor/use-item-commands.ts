@@ -1,8 +1,9 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTechnique } from '@/catalog/techniques';
 import { showToast } from '@/components/toast';
-import type { TodoItem } from '@/hooks/data-types';
+import type { RemovedTodoItem, TodoItem } from '@/hooks/data-types';
 import { useRemoveTodoItem, useReorderTodoItems, useRestoreTodoItem } from '@/hooks/use-todo-list';
 
 /** A move is absent at the end of the list that it would leave. */
@@ -17,6 +18,7 @@ export function useItemCommands(items: TodoItem[]) {
     const reorder = useReorderTodoItems();
     const remove = useRemoveTodoItem();
     const restore = useRestoreTodoItem();
+    const undoableItems = useRef<RemovedTodoItem[]>([]);
 
     function reorderItems(orderedItems: TodoItem[]) {
         reorder.mutate(orderedItems.map((item) => item.id));
@@ -27,14 +29,21 @@ export function useItemCommands(items: TodoItem[]) {
         reorderItems([...others.slice(0, targetIndex), item, ...others.slice(targetIndex)]);
     }
 
-    function removeItem(item: TodoItem) {
-        remove.mutate(item.id, {
-            onSuccess: (removedItem) =>
-                showToast(t('editor.removed', { name: getTechnique(item.techniqueId).name }), {
-                    label: t('editor.undo'),
-                    onPress: () => restore.mutate(removedItem),
-                }),
+    /** Each toast replaces the last, so its Undo also covers the removals that the last one offered. */
+    function offerUndo(removedItem: RemovedTodoItem) {
+        const removedItems = [...undoableItems.current, removedItem];
+        undoableItems.current = removedItems;
+        const { name } = getTechnique(removedItem.item.techniqueId);
+        showToast(t('editor.removed', { name, count: removedItems.length }), {
+            label: t('editor.undo'),
+            onPress: () => removedItems.forEach((item) => restore.mutate(item)),
+            onHide: () => (undoableItems.current = []),
         });
+    }
+
+    function removeItem(item: TodoItem) {
+        // `mutate` would drop the callback of an overlapped call. The query client reports a failure.
+        remove.mutateAsync(item.id).then(offerUndo, () => undefined);
     }
 
     function getCommands(item: TodoItem): ItemCommands {
