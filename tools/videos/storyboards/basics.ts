@@ -92,7 +92,7 @@ export const BACKWARD_CROSSOVERS: Storyboard = {
 };
 
 export const EDGE_GLIDE: Storyboard = {
-    camera: { bearingDeg: 18 },
+    camera: { bearingDeg: -36 },
     poster: { phase: 'hold', progress: 0.6 },
     cues: [
         {

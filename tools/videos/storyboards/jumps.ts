@@ -20,7 +20,6 @@ const GLIDE_RATE = 0.9;
 const TURN_RATE = 0.68;
 /** A flight lasts a third of a second, too short to follow at full speed. */
 const AIR_RATE = 0.33;
-const LANDING_POSTER = { phase: 'landing_edge', progress: 0.1 };
 
 function createFlightCues(caption: string, posture: Posture): Cue[] {
     return [
@@ -141,7 +140,7 @@ export const AXEL: Storyboard = {
 
 export const SALCHOW: Storyboard = {
     camera: { bearingDeg: 105 },
-    poster: { phase: 'takeoff', progress: 0.2 },
+    poster: { phase: 'flight', progress: 0.45 },
     cues: [
         ...OUTSIDE_THREE_TURN,
         { phase: 'knee_bend', posture: WOUND_RIGHT },
@@ -164,7 +163,7 @@ export const TOE_LOOP: Storyboard = {
 
 export const LOOP: Storyboard = {
     camera: { bearingDeg: 78 },
-    poster: LANDING_POSTER,
+    poster: { phase: 'landing_edge', progress: 0.1 },
     cues: [
         {
             phase: 'approach',

@@ -3,7 +3,7 @@ import type { Storyboard } from './storyboard';
 
 export const TWO_FOOT_SPIN: Storyboard = {
     camera: { bearingDeg: -20 },
-    poster: { phase: 'wind up', progress: 0.6 },
+    poster: { phase: 'spin', progress: 0.52 },
     cues: [
         {
             phase: 'glide',
@@ -21,7 +21,7 @@ export const TWO_FOOT_SPIN: Storyboard = {
 
 export const UPRIGHT_SPIN: Storyboard = {
     camera: { bearingDeg: -20 },
-    poster: { phase: 'spin', progress: 0.2 },
+    poster: { phase: 'spin', progress: 0.52 },
     cues: [
         {
             phase: 'deep entry edge',

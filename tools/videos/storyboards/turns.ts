@@ -27,8 +27,8 @@ export const TWO_FOOT_TURN: Storyboard = {
 };
 
 export const THREE_TURN: Storyboard = {
-    camera: { bearingDeg: 42, elevationDeg: ELEVATION_DEG },
-    poster: { phase: 'hold the exit', progress: 0.1 },
+    camera: { bearingDeg: 62, elevationDeg: ELEVATION_DEG },
+    poster: { phase: 'check', progress: 0.6 },
     cues: [
         {
             phase: 'shift weight',
