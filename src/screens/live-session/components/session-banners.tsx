@@ -13,6 +13,7 @@ import { getTechnique } from '@/catalog/techniques';
 import type { TechniqueId } from '@/catalog/terms';
 import { Banner } from '@/components/layout/banner';
 import { useSessionEvent } from '@/hooks/use-live-session';
+import { useBluetoothStatus } from '@/hooks/use-sensors';
 import { useTodoList } from '@/hooks/use-todo-list';
 import type { LiveSession } from '@/stores/session-store';
 
@@ -37,7 +38,18 @@ export function StatusBanner({ session, hasAttempts }: StatusBannerProps) {
     const { t } = useTranslation('screens', { keyPrefix: 'live' });
     const { pauseReason, silentFeet, sendingFeet, isCalibrating } = session;
     const sensors = t(`silentSensors.${silentFeet.length === 1 ? silentFeet[0] : 'both'}`);
+    const isBluetoothOff = useBluetoothStatus() === 'poweredOff';
 
+    if (isBluetoothOff && pauseReason !== 'saveFailed') {
+        return (
+            <Banner
+                icon={BluetoothOff}
+                tone="warning"
+                title={t('bluetoothOff.title')}
+                description={t('bluetoothOff.description')}
+            />
+        );
+    }
     if (pauseReason !== null) {
         return (
             <Banner
