@@ -22,7 +22,7 @@ const DISTANCE_STEP_M = 0.05;
 /** Aiming below the skater's middle leaves room for the tracing under the blades. */
 const TARGET_HEIGHT_SHARE = 0.45;
 
-export interface CameraPlacement {
+interface CameraPlacement {
     position: Vector3;
     target: Vector3;
 }

@@ -7,7 +7,7 @@ export type Field = (point: Vector3) => number;
 export type Triple = [x: number, y: number, z: number];
 
 /** An elliptical cross-section at height `z`, centered on (`centerX`, 0). */
-export type Section = [z: number, centerX: number, radiusX: number, radiusY: number];
+type Section = [z: number, centerX: number, radiusX: number, radiusY: number];
 
 export function createEllipsoid([x, y, z]: Triple, radii: Triple): Field {
     const minRadius = Math.min(...radii);
