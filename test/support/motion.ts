@@ -3,7 +3,7 @@ import type { SensorFrame } from '@/motion/types';
 
 import type { RecordingRow } from '../../tools/csv/recording';
 
-export const FRAME_INTERVAL_MS = 10;
+const FRAME_INTERVAL_MS = 10;
 
 /** A level sensor at rest, with `values` changed. */
 export function createFrame(timestampMs: number, values: Partial<SensorFrame> = {}): SensorFrame {

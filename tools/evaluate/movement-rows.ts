@@ -14,7 +14,7 @@ import { getChoreography } from '../simulator/techniques/choreographies';
 import { createShareRow, type ReportRow } from './report';
 import { getRootMeanSquare, listSeeds } from './statistics';
 
-const ACTIVITY_SEEDS = listSeeds(301, 20);
+const ACTIVITY_SEEDS = listSeeds(1301, 20);
 const CIRCLE_SEEDS = listSeeds(401, 10);
 const FAULT_SEEDS = listSeeds(501, 6);
 /** A smaller mean drop would not be noticed on the screen. */

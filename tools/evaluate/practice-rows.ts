@@ -11,7 +11,7 @@ import { createShareRow, type ReportRow } from './report';
 import { getPercentile, listSeeds } from './statistics';
 
 const PRACTICE_MINUTES = 20;
-const PRACTICE_SEEDS = { beginner: listSeeds(101, 6), advanced: listSeeds(201, 6) };
+const PRACTICE_SEEDS = { beginner: listSeeds(1101, 8), advanced: listSeeds(1201, 8) };
 /** The conditions are compared on the first few skaters of each level. */
 const COMPARED_SEED_COUNT = 3;
 const LEVELS = ['beginner', 'advanced'] as const;

@@ -44,17 +44,14 @@ export function createElementFinder(options: ElementFinderOptions): ElementFinde
     const firstRotation = signals.boots[0].rotationDps;
     const lastRotation = signals.boots[signals.boots.length - 1].rotationDps;
     const segmentRule = createSegmentRule();
-    const stages = FAMILIES.flatMap((family) => {
-        const definition = ELEMENT_FAMILIES[family];
-        if (!definition) return [];
-        const detector = definition.createDetector(signals, (span) =>
-            submitCandidate(family, span),
-        );
-        return [{ family, detector, needsSegment: definition.needsSegment }];
+    const stages = FAMILIES.map((family) => {
+        const { createDetector, needsSegment } = ELEMENT_FAMILIES[family];
+        const detector = createDetector(signals, (span) => submitCandidate(family, span));
+        return { detector, needsSegment };
     });
     const arbiter = createArbiter<ClassifiedCandidate>({
         getPendingStartMs: (family) =>
-            stages.find((stage) => stage.family === family)?.detector.getPendingStartMs() ?? null,
+            stages[FAMILIES.indexOf(family)].detector.getPendingStartMs(),
         onAccept: emitElement,
     });
 
@@ -62,8 +59,9 @@ export function createElementFinder(options: ElementFinderOptions): ElementFinde
         if (isWalking(signals, span)) return;
         const features = computeElementFeatures(signals, family, span);
         const { coreStartMs, coreEndMs, isTransition = false } = span;
-        if (!isTransition)
+        if (!isTransition) {
             options.onCandidate({ startMs: coreStartMs, endMs: coreEndMs, features });
+        }
         const classification = options.classify(features);
         const isRecognized = isTransition || classification.techniqueId !== null;
         arbiter.submit({ family, span, isRecognized, features, classification });
