@@ -98,6 +98,15 @@ test('the banner of a dropped sensor clears when it is back', async () => {
     expect(screen.queryByText(/^Reconnecting/)).not.toBeOnTheScreen();
 });
 
+test('switching Bluetooth off is named as the cause of a drop', async () => {
+    await startPlannedSession([]);
+
+    act(() => getLink().setBluetoothStatus('poweredOff'));
+    await advanceTime(3000);
+
+    expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
+});
+
 test('a drop is announced while the session is minimized', async () => {
     await startPlannedSession([]);
     await press('Minimize');
