@@ -64,6 +64,14 @@ test.each<[TechniqueId, Record<string, string>]>([
     ['three_turn', { rise: 'LFO', 'hold the exit': 'LBI' }],
     ['mohawk', { 'heel to instep': 'RFI', 'hold the exit': 'LBI' }],
     ['two_foot_spin', { spin: 'LBI+RFI' }],
+    ['bunny_hop', { knee_bend: 'LF', flight: '' }],
+    ['waltz_jump', { knee_bend: 'LFO', flight: '', landing_edge: 'RBO' }],
+    ['salchow', { approach: 'LFO', knee_bend: 'LBI', flight: '', landing_edge: 'RBO' }],
+    ['toe_loop', { approach: 'RFI', knee_bend: 'RBO', flight: '', landing_edge: 'RBO' }],
+    ['loop', { knee_bend: 'RBO', flight: '', landing_edge: 'RBO' }],
+    ['flip', { approach: 'LFO', knee_bend: 'LBI', flight: '', landing_edge: 'RBO' }],
+    ['lutz', { knee_bend: 'LBO', flight: '', landing_edge: 'RBO' }],
+    ['axel', { approach: 'RBO', knee_bend: 'LFO', flight: '', landing_edge: 'RBO' }],
     ['upright_spin', { 'deep entry edge': 'LFO', spin: 'LBI', 'exit edge': 'RBO' }],
 ])('%s is skated on the edges %j', (techniqueId, expectedEdges) => {
     const edges = Object.keys(expectedEdges).map((name) => [

@@ -85,10 +85,6 @@ const FLIGHT_RANGES_S: Record<number, LevelRanges> = {
         [0.5, 0.56],
         [0.5, 0.64],
     ],
-    3.5: [
-        [0.62, 0.68],
-        [0.62, 0.7],
-    ],
 };
 
 /** Beginners jump singles, intermediate skaters up to doubles and advanced ones up to triples. */
@@ -99,7 +95,7 @@ function drawRevolutionCount(
     const availableCount = 1 + Math.round(2 * skater.skill);
     const drawnCount = vary.choose(ranges.revolutionCounts.slice(0, availableCount));
     const count = revolutionCount ?? drawnCount;
-    if (!(count in FLIGHT_RANGES_S) || (count - drawnCount) % 1 !== 0) {
+    if (!ranges.revolutionCounts.includes(count)) {
         throw new RangeError(
             `revolutionCount must be one of ${ranges.revolutionCounts.join(', ')}, received ${count}`,
         );

@@ -33,7 +33,7 @@ function buildDraw(foot: Foot, { extension }: JumpStyle) {
         forwardM: 0.14,
         outM: 0.06 + drawn.outM / 2,
         liftM: 0.03 + 0.05 * extension,
-        pitchDeg: -18,
+        pitchDeg: -20 * extension ** 2,
     };
     return {
         ...chainLeg(drawn, { ...drawn, forwardM: 0.04, liftM: 0.02 }, lifted),

@@ -45,6 +45,7 @@ const ONE_BOOT_HOP: Minimums = {
 /** Share of the take-off speed, g t / 2, that both boots must reach. */
 const MIN_RISE_SHARE = 0.35;
 
+/** The longest waltz jump, and the most that a free leg turns in an entry turn. */
 const MAX_WALTZ_FLIGHT_MS = 560;
 const MAX_SWING_ROTATION_DEG = 290;
 

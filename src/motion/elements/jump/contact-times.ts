@@ -11,10 +11,13 @@ const TAKEOFF_DPS_PER_MPS = 450;
 const LANDING_DPS_PER_MPS = 1000;
 /** The free boot falls on after the landing, so its rotation is the better sign. */
 const FREE_BOOT_DPS_PER_MPS = 150;
+/** Of two equal peaks, from a lifted leg and from the push, this prefers the later one. */
+const LATENESS_MPS_PER_MS = 0.001;
 /** Most of the longest flight. */
 const FALL_MS = 500;
-/** The take-off is within this time of the launch. */
-const LAUNCH_ERROR_MS = 160;
+/** The take-off is this close to the launch. A later one could be the landing of a short hop. */
+const BEFORE_LAUNCH_MS = 160;
+const AFTER_LAUNCH_MS = 100;
 
 function findBestTimeMs(
     { startMs, endMs }: TimeRange,
@@ -43,7 +46,8 @@ function scoreTakeoff(boot: LevelledBoot, timeMs: number): number {
     const gainedRateDps =
         getYawRateDps(boot, timeMs - 20, timeMs + 140) -
         getYawRateDps(boot, timeMs - 250, timeMs - 100) / 2;
-    return getValueAt(boot.climbMps, timeMs + CONTACT_MS) + gainedRateDps / TAKEOFF_DPS_PER_MPS;
+    const climbMps = getValueAt(boot.climbMps, timeMs + CONTACT_MS);
+    return climbMps + gainedRateDps / TAKEOFF_DPS_PER_MPS + LATENESS_MPS_PER_MS * timeMs;
 }
 
 /** At the landing a boot falls fastest, and then the ice stops its fall and its rotation. */
@@ -59,13 +63,13 @@ function sumScores(boots: LevelledBoot[], timeMs: number, getScore: typeof score
     return boots.reduce((sum, boot) => sum + getScore(boot, timeMs), 0);
 }
 
-/** The moment in `range` that is most like a take-off, to within `LAUNCH_ERROR_MS`. */
+/** The moment in `range` that is most like a take-off, for `findTakeoffMs` to refine. */
 export function findLaunchMs(boots: LevelledBoot[], range: TimeRange): number {
     return findBestTimeMs(range, (timeMs) => sumScores(boots, timeMs, scoreLaunch), SLOW_STEP_MS);
 }
 
 export function findTakeoffMs(boots: LevelledBoot[], launchMs: number): number {
-    const range = { startMs: launchMs - LAUNCH_ERROR_MS, endMs: launchMs + LAUNCH_ERROR_MS };
+    const range = { startMs: launchMs - BEFORE_LAUNCH_MS, endMs: launchMs + AFTER_LAUNCH_MS };
     return findBestTimeMs(range, (timeMs) => sumScores(boots, timeMs, scoreTakeoff));
 }
 

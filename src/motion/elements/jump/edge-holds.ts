@@ -92,7 +92,8 @@ export function measureLandingHoldMs(signals: MotionSignals, landingMs: number):
     for (let holdMs = SEARCH_STEP_MS; holdMs <= lastMs; holdMs += SEARCH_STEP_MS) {
         if (hasLostLanding(signals, landingMs, landingMs + holdMs)) return holdMs - SEARCH_STEP_MS;
     }
-    return LANDING_MS;
+    // Signals that end early do not show whether the landing was held.
+    return lastMs >= LANDING_MS - 2 * STATE_MS ? LANDING_MS : NaN;
 }
 
 /** The time since the last turn, step or push. */
@@ -112,8 +113,10 @@ export function measureEntryHoldMs(
         if (isTurning && (hasSeenEdge || holdMs > MAX_PIVOT_MS)) return holdMs;
         hasSeenEdge ||= !isTurning;
         const support = hasSeenEdge ? getSupport(signals, endMs - STATE_MS) : null;
+        // In a loop the left blade may be set down in front without ending the edge.
+        if (edgeSupport === 'both' && support === 'right') edgeSupport = support;
         if (support && edgeSupport && support !== edgeSupport) return holdMs;
         if (support !== 'both' || isSideBySide(signals, endMs - STATE_MS)) edgeSupport ??= support;
     }
-    return MAX_ENTRY_HOLD_MS;
+    return Math.max(0, lastMs);
 }

@@ -10,6 +10,7 @@ import { type Flight, locateFlight } from './locate-flight';
 const ENTRY_MS = 1200;
 /** A skater who opens up in the air lands up to 400 ms after the rotation has ended. */
 const LOCATE_DELAY_MS = 560;
+/** Nothing shows how the skater came into a burst that ends this early in the signals. */
 const MIN_HISTORY_MS = 500;
 /** A take-off follows its toe pick within this time. */
 const PICK_MS = 300;
@@ -44,7 +45,6 @@ export function createJumpDetector(
     }
 
     function examineBurst(burst: TimeRange): void {
-        // Nothing shows how the skater came into a burst at the very start of the signals.
         if (burst.endMs - signals.startMs < MIN_HISTORY_MS) return;
         const flight = locateFlight(signals, burst);
         if (!isAirborne(flight, signals.boots.length)) return;
