@@ -22,7 +22,7 @@ const SETTLE_MS = 200;
 
 const MPS_PER_G_STEP = (GRAVITY_MPS2 * SLOW_STEP_MS) / 1000;
 
-export interface BurstTrigger {
+interface BurstTrigger {
     /** Returns each burst once, when it has ended. */
     update(): TimeRange | null;
     getOpenBurst(): TimeRange | null;
