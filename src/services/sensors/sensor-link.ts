@@ -5,12 +5,7 @@ export type Unsubscribe = () => void;
 
 /** `unknown` covers the time before the first request and the adapter's transient states. */
 export type BluetoothStatus =
-    | 'unknown'
-    | 'ready'
-    | 'poweredOff'
-    | 'permissionDenied'
-    | 'locationOff'
-    | 'unsupported';
+    'unknown' | 'ready' | 'poweredOff' | 'permissionDenied' | 'locationOff' | 'unsupported';
 
 export interface DiscoveredSensor {
     id: string;
