@@ -9,12 +9,12 @@ import { formatConfusionMatrix, type Outcome } from './outcomes';
 import { evaluatePractices } from './practice-rows';
 import { evaluateJumps } from './recorded-jump-rows';
 import { evaluateOrientation, evaluateWalking } from './recorded-rows';
-import { formatReport, isRegression, type ReportRow } from './report';
+import { formatReport, type ReportRow } from './report';
 
 function printSection(title: string, rows: ReportRow[], outcomes: Outcome[]): void {
     console.log(formatReport(title, rows));
     if (outcomes.length > 0) console.log(`${formatConfusionMatrix(outcomes)}\n`);
-    if (rows.some(isRegression)) process.exitCode = 1;
+    if (rows.some((row) => !row.isMet)) process.exitCode = 1;
 }
 
 function evaluateRecordings(directory: string): void {
@@ -44,7 +44,7 @@ function evaluateSimulation(): void {
 
 program
     .name('npm run evaluate --')
-    .description('Measures detection and scoring accuracy. Exits with 1 on a regression.')
+    .description('Measures detection and scoring accuracy. Exits with 1 on a missed target.')
     .argument('[directory]', 'real recordings under jumps/, walking/ and orientation/')
     .option('--no-simulation', 'evaluates only the recordings in the directory')
     .action((directory: string | undefined, options: { simulation: boolean }) => {

@@ -3,18 +3,7 @@ export interface ReportRow {
     value: string;
     target: string;
     isMet: boolean;
-    /** Set where a known miss has a limit of its own. Otherwise a miss is a regression. */
-    hasRegressed?: boolean;
     note?: string;
-}
-
-export function isRegression(row: ReportRow): boolean {
-    return row.hasRegressed ?? !row.isMet;
-}
-
-function getStatus(row: ReportRow): string {
-    if (row.isMet) return 'met';
-    return isRegression(row) ? 'FAILED' : 'missed (known)';
 }
 
 /** Pads the cells of each column to one width. */
@@ -35,7 +24,7 @@ export function formatReport(title: string, rows: ReportRow[]): string {
         row.measure,
         row.value,
         row.target,
-        getStatus(row),
+        row.isMet ? 'met' : 'MISSED',
         row.note ?? '',
     ]);
     return `${formatTable([[title, 'Measured', 'Target', '', ''], ...lines])}\n`;
