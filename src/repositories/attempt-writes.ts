@@ -64,10 +64,14 @@ async function insertAttempt(executor: Executor, { id, sessionId, element }: New
         peakRotationDps: element.peakRotationDps,
         features: element.features,
     });
-    for (const block of element.sampleBlocks) {
-        await executor
-            .insert(sampleBlocks)
-            .values({ ...block, id: createId(), attemptId: id, dayKey });
+    const blockRows = element.sampleBlocks.map((block) => ({
+        ...block,
+        id: createId(),
+        attemptId: id,
+        dayKey,
+    }));
+    if (blockRows.length > 0) {
+        await executor.insert(sampleBlocks).values(blockRows);
     }
 }
 
