@@ -64,10 +64,12 @@ function splitWidestCluster(clusters: Quantities[][], minSpreads: Quantities): Q
         )
         .sort((a, b) => b.scatter - a.scatter);
     const isAbove = (sample: Quantities) => sample[widest.name] > widest.mean;
-    const halves = [widest.cluster.filter(isAbove), widest.cluster.filter((s) => !isAbove(s))];
-    return [...clusters.filter((cluster) => cluster !== widest.cluster), ...halves].filter(
-        (cluster) => cluster.length > 0,
-    );
+    const halves = [
+        widest.cluster.filter(isAbove),
+        widest.cluster.filter((sample) => !isAbove(sample)),
+    ];
+    if (halves.some((half) => half.length === 0)) return clusters;
+    return [...clusters.filter((cluster) => cluster !== widest.cluster), ...halves];
 }
 
 /** Groups one technique's samples into a few styles. The result depends on the samples alone. */
