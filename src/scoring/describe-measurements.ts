@@ -39,7 +39,7 @@ const FAMILY_STATISTICS: Record<Family, (keyof typeof STATISTIC_MEASUREMENTS)[]>
     stop: ['stopTime', 'braking', 'speed'],
     turn: ['exitHold', 'speed'],
     spin: ['revolutions'],
-    jump: ['airTime', 'jumpHeight', 'revolutions', 'speed'],
+    jump: ['airTime', 'jumpHeight', 'revolutions'],
 };
 
 /** The measurement behind a subscore in a few words, such as "landing held 0.5 s". */

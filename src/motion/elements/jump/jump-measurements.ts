@@ -1,5 +1,4 @@
 import type { MotionSignals } from '../../signals/motion-signals';
-import { estimateSpeedMps } from '../../signals/skating-measures';
 import { getMeanAbsolute } from '../../signals/statistics';
 import type { ElementSpan, Quantities } from '../element-family';
 import { getHeadingChangeDeg } from '../rotation';
@@ -44,6 +43,5 @@ export function measureJump(signals: MotionSignals, span: ElementSpan): Quantiti
         takeoffEdgeDeg: getMeanAbsolute(glidingBoot.rollDeg, takeoffMs - 400, takeoffMs - 100),
         entryHoldMs: measureEntryHoldMs(signals, glidingBoot, takeoffMs),
         landingHoldMs: measureLandingHoldMs(signals, landingMs),
-        speedMps: estimateSpeedMps(glidingBoot, takeoffMs - 720, takeoffMs - 480),
     };
 }
