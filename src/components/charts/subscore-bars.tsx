@@ -50,7 +50,11 @@ export function SubscoreBars({ subscores, describeSubscore }: SubscoreBarsProps)
         );
     });
 
-    return <HStack style={styles.bars}>{bars}</HStack>;
+    return (
+        <HStack align="flex-end" style={styles.bars}>
+            {bars}
+        </HStack>
+    );
 }
 
 const styles = StyleSheet.create((theme) => ({
