@@ -11,6 +11,8 @@ export default defineConfig({
     forbidOnly: true,
     // The simulated skater runs in real time, and Metro needs a core of its own.
     workers: 2,
+    // A busy machine can miss a state that lasts only seconds. A retried test is reported as flaky.
+    retries: process.env.CI ? 1 : 0,
     timeout: 10 * MINUTE_MS,
     expect: { timeout: 30_000 },
     reporter: 'list',

@@ -83,7 +83,7 @@ export const historyTour: Tour = {
             await app.page.goto(analysisUrl);
             await app.waitForText(/^Motion traces are kept for 90 days/, 15_000);
         }).toPass();
-        await scrollTo(app, 'Next time');
+        await scrollTo(app, 'Duration');
         await capture('analysis-pruned');
 
         await app.press('More actions');

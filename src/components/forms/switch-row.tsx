@@ -38,12 +38,11 @@ interface SwitchRowProps {
     description?: string;
     leading?: ReactNode;
     value: boolean;
-    isDisabled?: boolean;
     onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, which makes it easy to hit with cold hands. */
-export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
     return (
         <ListRow
             {...rowProps}
@@ -51,7 +50,6 @@ export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRo
             aria-label={rowProps.title}
             aria-checked={value}
             accessibilityHint={rowProps.description}
-            disabled={isDisabled}
             trailing={<Toggle isOn={value} />}
             onPress={() => {
                 playSelectionHaptic();

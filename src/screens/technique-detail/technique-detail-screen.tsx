@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import { useTranslation } from 'react-i18next';
 
 import { TECHNIQUES, type Technique } from '@/catalog/techniques';
+import { Badge } from '@/components/layout/badge';
 import { Card } from '@/components/layout/card';
 import { NumberedList } from '@/components/layout/numbered-list';
 import { Screen, ScreenTitle } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
-import { VStack } from '@/components/primitives/stack';
+import { HStack, VStack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { NotFoundScreen } from '@/components/states/missing-screen';
 import { TechniqueFacts } from '@/components/technique/technique-facts';
@@ -27,7 +29,12 @@ function TechniqueDetail({ technique }: { technique: Technique }) {
         <Screen compactTitle={technique.name} footer={<AddToTodayButton technique={technique} />}>
             <VStack gap={1}>
                 <ScreenTitle>{technique.name}</ScreenTitle>
-                <TechniqueFacts technique={technique} />
+                <HStack justify="space-between" gap={3}>
+                    <TechniqueFacts technique={technique} />
+                    {isMirrored && (
+                        <Badge icon={FlipHorizontal2} label={t('detail.video.mirrored')} />
+                    )}
+                </HStack>
             </VStack>
             <Demonstration technique={technique} isMirrored={isMirrored} />
             <Text color="muted">{adaptSides(technique.summary)}</Text>

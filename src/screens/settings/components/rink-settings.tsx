@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FEET } from '@/catalog/terms';
 import { SwitchRow } from '@/components/forms/switch-row';
+import { ListRow } from '@/components/layout/list-row';
 import { Icon } from '@/components/primitives/icon';
 import { useFlag } from '@/hooks/use-flag';
 import { useOnDeviceVoice } from '@/hooks/use-on-device-voice';
@@ -19,14 +20,7 @@ export function RinkSettings() {
     const [isSoundOn, setIsSoundOn] = useFlag('isSoundOn');
     const [isSpeechOn, setIsSpeechOn] = useFlag('isSpeechOn');
     const hasVoice = Boolean(useOnDeviceVoice().data);
-    const canSpeak = hasVoice && isSoundOn;
-
-    function describeSpeech() {
-        if (!hasVoice) {
-            return t('speechUnavailable');
-        }
-        return t(isSoundOn ? 'speechHint' : 'speechNeedsSound');
-    }
+    const speechRow = { title: t('speech'), leading: <Icon icon={Speech} color="muted" /> };
 
     return (
         <SettingGroup title={t('rink')}>
@@ -43,14 +37,19 @@ export function RinkSettings() {
                 value={isSoundOn}
                 onChange={setIsSoundOn}
             />
-            <SwitchRow
-                title={t('speech')}
-                description={describeSpeech()}
-                leading={<Icon icon={Speech} color="muted" />}
-                value={isSpeechOn && canSpeak}
-                isDisabled={!canSpeak}
-                onChange={setIsSpeechOn}
-            />
+            {hasVoice && isSoundOn ? (
+                <SwitchRow
+                    {...speechRow}
+                    description={t('speechHint')}
+                    value={isSpeechOn}
+                    onChange={setIsSpeechOn}
+                />
+            ) : (
+                <ListRow
+                    {...speechRow}
+                    description={t(hasVoice ? 'speechNeedsSound' : 'speechUnavailable')}
+                />
+            )}
         </SettingGroup>
     );
 }

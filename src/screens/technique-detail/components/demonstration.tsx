@@ -1,6 +1,5 @@
 import { useEventListener } from 'expo';
 import { VideoView, type VideoPlayer } from 'expo-video';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import VideoOff from 'lucide-react-native/icons/video-off';
@@ -14,7 +13,6 @@ import type { Technique } from '@/catalog/techniques';
 import { getVideoPhases } from '@/catalog/video-phases';
 import { Button } from '@/components/buttons/button';
 import { IconButton } from '@/components/buttons/icon-button';
-import { Badge } from '@/components/layout/badge';
 import { Banner } from '@/components/layout/banner';
 import { HStack, VStack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
@@ -84,11 +82,6 @@ export function Demonstration({ technique, isMirrored }: DemonstrationProps) {
                     </View>
                 )}
             </View>
-            {isMirrored && (
-                <View style={styles.badge}>
-                    <Badge icon={FlipHorizontal2} label={t('mirrored')} />
-                </View>
-            )}
             <HStack gap={2} style={styles.controls}>
                 <VStack isFlexible>
                     <PhaseCaption technique={technique} isMirrored={isMirrored} player={player} />
@@ -122,6 +115,5 @@ const styles = StyleSheet.create((theme) => ({
     picture: { aspectRatio: 4 / 3 },
     mirrored: { transform: [{ scaleX: -1 }] },
     poster: { position: 'absolute', inset: 0 },
-    badge: { position: 'absolute', top: theme.space(4), left: theme.space(4) },
     controls: { padding: theme.space(3), paddingLeft: theme.space(5) },
 }));

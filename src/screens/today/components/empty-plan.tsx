@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
 import { Card } from '@/components/layout/card';
@@ -8,12 +9,16 @@ import { Text } from '@/components/primitives/text';
 import { ThemedIllustration } from '@/components/states/themed-illustration';
 import { StarterPlanButton } from '@/components/technique/starter-plan-button';
 
+/** On a shorter screen the drawing would push the buttons out of sight. */
+const MIN_ILLUSTRATED_HEIGHT_PT = 760;
+
 export function EmptyPlan() {
     const { t } = useTranslation();
+    const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT_PT;
 
     return (
         <Card gap={4}>
-            <ThemedIllustration name="emptyPlan" width={132} />
+            {hasRoom && <ThemedIllustration name="emptyPlan" width={132} />}
             <Text variant="label" align="center">
                 {t('today.empty.title')}
             </Text>
