@@ -11,7 +11,7 @@ export const onboardingTour: Tour = {
         await app.waitForText('Use 30 characters or fewer.');
         await capture('onboarding-profile-invalid');
 
-        await nickname.fill('Zoë ⛸️');
+        await nickname.fill('Zoë');
         await app.press('Continue');
         await app.press(/^Left/, 'radio');
         await capture('onboarding-handedness');
