@@ -76,5 +76,11 @@ export const sensorsTour: Tour = {
         await app.pressInSheet('Cancel');
         await app.press(/^How to wear them/);
         await capture('sensors-how-to-wear');
+
+        await app.pressInSheet('Close');
+        await app.runControl('Radio', 'Drop left sensor');
+        await app.restart('Restart now');
+        await app.waitForText('Connecting…');
+        await capture('sensors-connecting');
     },
 };

@@ -95,6 +95,12 @@ export const interruptionsTour: Tour = {
         await app.waitForText('Paused while you were away');
         await capture('live-interrupted');
 
+        await app.runControl('Radio', 'Bluetooth off');
+        await app.waitForText('Bluetooth is off');
+        await capture('live-bluetooth-off');
+
+        await app.runControl('Radio', 'Bluetooth on');
+        await app.waitForText('Left 86% · Right 81%');
         await app.press('Resume');
         await app.toggleControl('Time and data', 'Full disk');
         await app.runControl('Skater', 'Play Waltz jump');
