@@ -1,7 +1,8 @@
 import type { UnitSystem } from '@/catalog/terms';
 import { i18n } from '@/locale/i18n';
+import { GRAVITY_MPS2 } from '@/motion/units';
 
-const GRAVITY_CM_PER_S2 = 980.665;
+const CM_PER_METER = 100;
 const CM_PER_INCH = 2.54;
 const KMH_PER_MPS = 3.6;
 const MPH_PER_MPS = 2.23694;
@@ -34,7 +35,7 @@ export function formatMeasurement(name: string, value: number, units: UnitSystem
 
 /** Height of a ballistic flight that lands at its take-off level: g·t²/8. */
 export function formatJumpHeight(flightTimeMs: number, units: UnitSystem): Quantity {
-    const heightCm = (GRAVITY_CM_PER_S2 * (flightTimeMs / 1000) ** 2) / 8;
+    const heightCm = (CM_PER_METER * GRAVITY_MPS2 * (flightTimeMs / 1000) ** 2) / 8;
     return units === 'metric'
         ? { value: heightCm.toFixed(0), unit: t('centimeters') }
         : { value: (heightCm / CM_PER_INCH).toFixed(1), unit: t('inches') };

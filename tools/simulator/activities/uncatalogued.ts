@@ -1,6 +1,7 @@
+import { RADIANS_PER_DEGREE } from '@/motion/units';
+
 import type { ChoreographyContext, Movement } from '../choreography';
 import { mirrorPhase, type Phase } from '../model/phase';
-import { RADIANS_PER_DEGREE } from '../model/physics';
 import {
     FREE_FOOT_AT_HEEL,
     lowerFreeFoot,

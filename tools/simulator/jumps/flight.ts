@@ -1,5 +1,6 @@
+import { RADIANS_PER_DEGREE } from '@/motion/units';
+
 import type { Phase } from '../model/phase';
-import { RADIANS_PER_DEGREE } from '../model/physics';
 import type { Variation } from '../skater';
 import { type FootPosition, SKATING_FOOT } from '../techniques/foot-positions';
 import type { JumpStyle } from './jump-style';

@@ -1,7 +1,7 @@
 import { FEET, type Foot, type TechniqueId } from '@/catalog/terms';
+import { GRAVITY_MPS2 } from '@/motion/units';
 
 import { DEMONSTRATION_RATE_HZ, simulateDemonstration } from '../demonstration';
-import { GRAVITY_MPS2 } from '../model/physics';
 import type { SkaterPose } from '../model/pose';
 import { IDEAL_SENSORS } from '../sensors/conditions';
 import { simulateElement } from '../simulate-element';

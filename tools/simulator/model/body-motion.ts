@@ -1,7 +1,9 @@
+import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '@/motion/units';
+
 import type { Random } from '../random';
 import type { Skater } from '../skater';
 import { createOscillation, type Oscillation } from './oscillation';
-import { getSlope, getSmoothStep, GRAVITY_MPS2, RADIANS_PER_DEGREE } from './physics';
+import { getSlope, getSmoothStep } from './physics';
 import type { ChannelValues } from './timeline';
 
 /** Involuntary steering of a typical beginner. */

@@ -2,13 +2,14 @@ import { quat } from 'gl-matrix';
 
 import type { Foot } from '@/catalog/terms';
 import type { Vector3 } from '@/motion/types';
+import { RADIANS_PER_DEGREE } from '@/motion/units';
 
 import type { Random } from '../random';
 import type { Skater } from '../skater';
 import { type BodyFrame, rotateVector, type Vector2 } from './body-motion';
 import { createOscillation, type Oscillation } from './oscillation';
 import type { FootValues } from './phase';
-import { clamp, getAngleDeg, getSmoothStep, RADIANS_PER_DEGREE } from './physics';
+import { clamp, getAngleDeg, getSmoothStep } from './physics';
 import { BODY_DIMENSIONS, type BootPose, type Contact, FOOT_SIDES, type Quaternion } from './pose';
 import type { ChannelValues } from './timeline';
 

@@ -1,5 +1,4 @@
-export const GRAVITY_MPS2 = 9.80665;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '@/motion/units';
 
 /** Angle in degrees whose tangent is `slope`. */
 export function getAngleDeg(slope: number): number {

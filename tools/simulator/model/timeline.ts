@@ -1,4 +1,5 @@
 import { FEET, type Foot } from '@/catalog/terms';
+import { GRAVITY_MPS2 } from '@/motion/units';
 
 import { KeyframeTrack, MAX_BLEND_S } from './keyframe-track';
 import {
@@ -10,7 +11,6 @@ import {
     type Phase,
     sampleKeyframes,
 } from './phase';
-import { GRAVITY_MPS2 } from './physics';
 
 /** A corner starts one blend before its keyframe, and its width depends on the next two blends. */
 const LOOKAHEAD_S = 3 * MAX_BLEND_S;

@@ -1,8 +1,8 @@
 import { quat, vec3 } from 'gl-matrix';
 
 import type { Vector3 } from '@/motion/types';
+import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '@/motion/units';
 
-import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '../model/physics';
 import { type BootPose, type Quaternion, transformPoint } from '../model/pose';
 import type { Random } from '../random';
 import type { SensorConditions } from './conditions';

@@ -1,6 +1,7 @@
+import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '@/motion/units';
+
 import type { Choreography, ChoreographyContext, Movement, Travel } from '../choreography';
 import type { Phase } from '../model/phase';
-import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '../model/physics';
 import { SKATING_FOOT } from './foot-positions';
 import { drawSetStyle, markSets, SET_FAULT_IDS } from './set-phases';
 

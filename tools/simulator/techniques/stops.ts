@@ -1,7 +1,9 @@
+import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '@/motion/units';
+
 import type { Choreography, ChoreographyContext, Movement } from '../choreography';
 import { FAULT_OSCILLATION_DEG, type FaultId, SHALLOW_EDGE_SCALE } from '../faults';
 import { createCurveSampler, markElement, type Phase } from '../model/phase';
-import { getAngleDeg, getSmoothStep, GRAVITY_MPS2, RADIANS_PER_DEGREE } from '../model/physics';
+import { getAngleDeg, getSmoothStep } from '../model/physics';
 import { FREE_FOOT_BESIDE, moveBothFeet, SKATING_FOOT } from './foot-positions';
 
 const STOP_FAULT_IDS: readonly FaultId[] = ['wobble', 'shallow_edge', 'grabbing', 'weak_braking'];

@@ -2,8 +2,8 @@ import { randomLcg, randomNormal, randomUniform } from 'd3-random';
 import { BufferGeometry, CanvasTexture, Points, PointsMaterial, Vector3 } from 'three';
 
 import { FEET } from '@/catalog/terms';
+import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '@/motion/units';
 
-import { GRAVITY_MPS2, RADIANS_PER_DEGREE } from '../../simulator/model/physics';
 import { BODY_DIMENSIONS, type BootPose, type SkaterPose } from '../../simulator/model/pose';
 import { getIcePoint } from './tracings';
 
