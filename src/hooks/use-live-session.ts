@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { TodoItem } from '@/repositories/todo-list';
@@ -21,13 +21,14 @@ export function useSessionActions() {
     return useServices().session.actions;
 }
 
+function subscribeToTime(onChange: () => void) {
+    const timer = setInterval(onChange, ACTIVE_TIME_POLL_MS);
+    return () => clearInterval(timer);
+}
+
 /** Rounded down to whole seconds. The caller renders once a second while the session runs. */
 export function useActiveTimeMs(): number {
     const { session } = useServices();
-    const subscribeToTime = useCallback((onChange: () => void) => {
-        const timer = setInterval(onChange, ACTIVE_TIME_POLL_MS);
-        return () => clearInterval(timer);
-    }, []);
     return useSyncExternalStore(
         subscribeToTime,
         () => Math.floor(session.getActiveMs() / 1000) * 1000,

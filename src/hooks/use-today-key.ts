@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { toDayKey, type DayKey } from '@/helpers/day-keys';
 
+import { subscribeToAppState } from './use-is-app-active';
 import { useServices } from './use-services';
 
 /** Polling also follows a change of time zone or system time, which a midnight timer would miss. */
@@ -10,10 +10,10 @@ const POLL_INTERVAL_MS = 10_000;
 
 function subscribeToDayChanges(listener: () => void) {
     const interval = setInterval(listener, POLL_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', listener);
+    const unsubscribe = subscribeToAppState(listener);
     return () => {
         clearInterval(interval);
-        subscription.remove();
+        unsubscribe();
     };
 }
 
