@@ -1,4 +1,4 @@
-import { insertAttempt, NOW_MS, planTechniques } from '../support/records';
+import { DAY_MS, insertAttempt, NOW_MS, planTechniques } from '../support/records';
 import {
     advanceTime,
     getControl,
@@ -14,7 +14,6 @@ import {
     typeText,
 } from '../support/screens/app-driver';
 
-const DAY_MS = 86_400_000;
 const EMPTY_PLAN_TEXT = 'No practice planned today. Add techniques.';
 
 test('1. onboarding as left-handed shows Left in Settings and an empty plan', async () => {

@@ -14,6 +14,7 @@ type AttemptRow = typeof attempts.$inferSelect;
 /** Local time, so that `TODAY` is its date in every time zone. */
 export const NOW_MS = new Date(2026, 5, 17, 17, 0).getTime();
 export const TODAY = '2026-06-17';
+export const DAY_MS = 86_400_000;
 
 export function buildElement(overrides: Partial<DetectedElement> = {}): DetectedElement {
     return {

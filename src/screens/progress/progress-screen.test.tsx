@@ -1,4 +1,4 @@
-import { insertAttempt, insertSession, NOW_MS } from '../../../test/support/records';
+import { DAY_MS, insertAttempt, insertSession, NOW_MS } from '../../../test/support/records';
 import {
     getControl,
     launchApp,
@@ -6,8 +6,6 @@ import {
     screen,
     seedSkater,
 } from '../../../test/support/screens/app-driver';
-
-const DAY_MS = 86_400_000;
 
 async function seedAttempts(attempts) {
     const database = await seedSkater();

@@ -1,6 +1,6 @@
 import { getStarterPlan } from '@/catalog/starter-plans';
 
-import { insertAttempt, NOW_MS, planTechniques } from '../../../test/support/records';
+import { DAY_MS, insertAttempt, NOW_MS, planTechniques } from '../../../test/support/records';
 import {
     advanceTime,
     getControl,
@@ -9,8 +9,6 @@ import {
     screen,
     seedSkater,
 } from '../../../test/support/screens/app-driver';
-
-const DAY_MS = 86_400_000;
 
 test('Start is disabled with a hint while no sensor is connected', async () => {
     await seedSkater();
