@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { getTechnique } from '@/catalog/techniques';
-import { FEET } from '@/catalog/terms';
 import { SessionStopwatch } from '@/components/attempts/session-stopwatch';
 import { IconButton } from '@/components/buttons/icon-button';
 import { ProgressRing } from '@/components/charts/progress-ring';
@@ -23,16 +22,14 @@ import { useFlag } from '@/hooks/use-flag';
 import { useCurrentTodoItem } from '@/hooks/use-live-session';
 import { usePairedSensors } from '@/hooks/use-sensors';
 import { useTodoList } from '@/hooks/use-todo-list';
+import { listPairedSensors } from '@/stores/sensor-store';
 
 import { SessionOptionsSheet } from './session-options-sheet';
 
 function SensorLine() {
     const { t } = useTranslation('common');
-    const sensors = usePairedSensors();
-    const statuses = FEET.map(
-        (foot) =>
-            sensors[foot] &&
-            `${t(`foot.${foot}`)} ${describeSensorStatus(sensors[foot]).toLowerCase()}`,
+    const statuses = listPairedSensors(usePairedSensors()).map(
+        (sensor) => `${t(`foot.${sensor.foot}`)} ${describeSensorStatus(sensor).toLowerCase()}`,
     );
 
     return (

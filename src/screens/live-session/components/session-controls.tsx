@@ -5,12 +5,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 
-import { FEET } from '@/catalog/terms';
 import { Button } from '@/components/buttons/button';
 import { HStack } from '@/components/primitives/stack';
 import { useSessionActions } from '@/hooks/use-live-session';
 import { usePairedSensors } from '@/hooks/use-sensors';
 import { useServiceAction } from '@/hooks/use-service-action';
+import { listPairedSensors } from '@/stores/sensor-store';
 import type { LiveSession } from '@/stores/session-store';
 
 /** The main button while running and for each reason to be paused. */
@@ -25,12 +25,12 @@ const MAIN_BUTTONS = {
 export function SessionControls({ session, onEnd }: { session: LiveSession; onEnd: () => void }) {
     const { t } = useTranslation('screens', { keyPrefix: 'live.controls' });
     const actions = useSessionActions();
-    const sensors = usePairedSensors();
+    const sensors = listPairedSensors(usePairedSensors());
     const { actionName, labelKey, icon } = MAIN_BUTTONS[session.pauseReason ?? 'running'];
     const mainAction = useServiceAction(actions[actionName]);
     const continueWithOneSensor = useServiceAction(actions.continueWithOneSensor);
     const needsSensors = session.pauseReason === 'checkSensors';
-    const isConnecting = FEET.some((foot) => sensors[foot]?.connection === 'connecting');
+    const isConnecting = sensors.some(({ connection }) => connection === 'connecting');
 
     return (
         <>

@@ -4,14 +4,14 @@ import { Button } from '@/components/buttons/button';
 import { SensorSetup } from '@/components/sensors/sensor-setup';
 import { useUpdateProfile } from '@/hooks/use-profile';
 import { usePairedSensors } from '@/hooks/use-sensors';
+import { listPairedSensors } from '@/stores/sensor-store';
 
 import { StepScreen } from './step-screen';
 
 export function PairingStep({ onBack, onFinish }: { onBack: () => void; onFinish?: () => void }) {
     const { t } = useTranslation();
     const updateProfile = useUpdateProfile();
-    const { left, right } = usePairedSensors();
-    const hasSensor = left !== null || right !== null;
+    const hasSensor = listPairedSensors(usePairedSensors()).length > 0;
 
     return (
         <StepScreen

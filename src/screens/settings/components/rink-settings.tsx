@@ -4,13 +4,13 @@ import Speech from 'lucide-react-native/icons/speech';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 
-import { FEET } from '@/catalog/terms';
 import { SwitchRow } from '@/components/forms/switch-row';
 import { ListRow } from '@/components/layout/list-row';
 import { Icon } from '@/components/primitives/icon';
 import { useFlag } from '@/hooks/use-flag';
 import { useOnDeviceVoice } from '@/hooks/use-on-device-voice';
 import { usePairedSensors } from '@/hooks/use-sensors';
+import { listPairedSensors } from '@/stores/sensor-store';
 
 import { SettingGroup, SettingRow } from './setting-rows';
 
@@ -27,7 +27,7 @@ export function RinkSettings() {
             <SettingRow
                 icon={Bluetooth}
                 title={t('sensors')}
-                value={t('pairedCount', { count: FEET.filter((foot) => sensors[foot]).length })}
+                value={t('pairedCount', { count: listPairedSensors(sensors).length })}
                 onPress={() => router.navigate('/sensors')}
             />
             <SwitchRow
